@@ -1,0 +1,5 @@
+/** Both methods return at once and never throw. */
+export interface Haptics {
+  playImpact(): void;
+  playSuccess(): void;
+}

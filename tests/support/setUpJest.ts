@@ -1,0 +1,4 @@
+import { configure } from '@testing-library/react-native';
+
+// The first render of a cold run transforms modules and exceeds the default of 1 s.
+configure({ asyncUtilTimeout: 15_000 });
