@@ -1,0 +1,18 @@
+import type { KeyValueStore } from '@services/keyValueStore/KeyValueStore';
+
+export type MemoryKeyValueStore = KeyValueStore & { items: Map<string, string> };
+
+export function createMemoryKeyValueStore(): MemoryKeyValueStore {
+  const items = new Map<string, string>();
+  return {
+    items,
+    getAllKeys: async () => [...items.keys()],
+    getItem: async key => items.get(key) ?? null,
+    async setItem(key, value) {
+      items.set(key, value);
+    },
+    async removeItem(key) {
+      items.delete(key);
+    },
+  };
+}
