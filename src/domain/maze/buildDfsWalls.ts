@@ -1,22 +1,14 @@
 import type { RandomInt } from './createRandomInt';
-import {
-  ALL_WALLS,
-  DIRECTION_COUNT,
-  EAST,
-  NORTH,
-  OPPOSITE_WALL_BITS,
-  SOUTH,
-  WALL_BITS,
-  WEST,
-} from './directions';
+import { ALL_WALLS, DIRECTIONS } from './directions';
 import type { PaddedGrid } from './paddedGrid';
 
 /** Builds a spanning tree by randomized depth-first search and returns the wall bits per cell. */
 export function buildDfsWalls(grid: PaddedGrid, randomInt: RandomInt): Uint8Array {
   const { stride, isInside, cells, offsets } = grid;
+  const { north, east, south, west, directionCount, wallBits, oppositeWallBits } = DIRECTIONS;
   const walls = new Uint8Array(isInside.length).fill(ALL_WALLS);
   const isUnvisited = isInside.slice();
-  const candidates = new Uint8Array(DIRECTION_COUNT);
+  const candidates = new Uint8Array(directionCount);
   const stack = new Int32Array(cells.length);
   let stackSize = 0;
 
@@ -24,10 +16,10 @@ export function buildDfsWalls(grid: PaddedGrid, randomInt: RandomInt): Uint8Arra
   isUnvisited[cell] = 0;
   while (true) {
     let candidateCount = 0;
-    if (isUnvisited[cell - stride]) candidates[candidateCount++] = NORTH;
-    if (isUnvisited[cell + 1]) candidates[candidateCount++] = EAST;
-    if (isUnvisited[cell + stride]) candidates[candidateCount++] = SOUTH;
-    if (isUnvisited[cell - 1]) candidates[candidateCount++] = WEST;
+    if (isUnvisited[cell - stride]) candidates[candidateCount++] = north;
+    if (isUnvisited[cell + 1]) candidates[candidateCount++] = east;
+    if (isUnvisited[cell + stride]) candidates[candidateCount++] = south;
+    if (isUnvisited[cell - 1]) candidates[candidateCount++] = west;
 
     if (candidateCount === 0) {
       if (stackSize === 0) return walls;
@@ -41,9 +33,9 @@ export function buildDfsWalls(grid: PaddedGrid, randomInt: RandomInt): Uint8Arra
       // Only a cell with another candidate left is worth backtracking to.
       stack[stackSize++] = cell;
     }
-    walls[cell] ^= WALL_BITS[direction];
+    walls[cell] ^= wallBits[direction];
     cell += offsets[direction];
-    walls[cell] ^= OPPOSITE_WALL_BITS[direction];
+    walls[cell] ^= oppositeWallBits[direction];
     isUnvisited[cell] = 0;
   }
 }

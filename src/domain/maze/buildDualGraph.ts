@@ -1,4 +1,4 @@
-import { DIRECTION_COUNT } from './directions';
+import { DIRECTIONS } from './directions';
 import type { PaddedGrid } from './paddedGrid';
 
 /**
@@ -7,7 +7,7 @@ import type { PaddedGrid } from './paddedGrid';
  * A corner has the index of the cell to its south-east. A corner between four inside cells is a
  * vertex of its own. All corners of one boundary contour are a single vertex, identified by the
  * first of them. An edge is a side shared by two inside cells, that is, a possible inner wall. It
- * is directed and encoded as `corner * DIRECTION_COUNT + direction`.
+ * is directed and encoded as `corner << 2 | direction`.
  */
 export type DualGraph = {
   vertexByCorner: Int32Array;
@@ -57,16 +57,17 @@ export function buildDualGraph(grid: PaddedGrid): DualGraph {
 function mergeContour(grid: PaddedGrid, graph: DualGraph, vertex: number): number[] {
   const { isInside, offsets } = grid;
   const { vertexByCorner, leftCellOffsets, rightCellOffsets } = graph;
+  const { directionCount } = DIRECTIONS;
   const edges: number[] = [];
   const corners = [vertex];
   for (let index = 0; index < corners.length; index++) {
     const corner = corners[index];
-    for (let direction = 0; direction < DIRECTION_COUNT; direction++) {
+    for (let direction = 0; direction < directionCount; direction++) {
       const insideCount =
         isInside[corner + leftCellOffsets[direction]] +
         isInside[corner + rightCellOffsets[direction]];
       if (insideCount === 2) {
-        edges.push(corner * DIRECTION_COUNT + direction);
+        edges.push((corner << 2) | direction);
       } else if (insideCount === 1) {
         const nextCorner = corner + offsets[direction];
         if (vertexByCorner[nextCorner]) continue;

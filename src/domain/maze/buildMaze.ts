@@ -16,19 +16,15 @@ const WALL_BUILDERS = { dfs: buildDfsWalls, wilson: buildWilsonWalls } as const;
  * @throws RangeError when `cellMask` has fewer than 2 cells or is not 4-connected.
  */
 export function buildMaze(cellMask: CellMask, settings: MazeSettings, seed: number): MazeResult {
-  const { cols, rows, mask, cellCount } = cellMask;
-  if (cellCount < 2) {
-    throw new RangeError(`cellMask.cellCount must be at least 2, but is ${cellCount}`);
+  const grid = createPaddedGrid(cellMask);
+  if (grid.cells.length < 2) {
+    throw new RangeError(`cellMask must have at least 2 cells, but has ${grid.cells.length}`);
   }
 
-  const grid = createPaddedGrid(cellMask);
   const walls = WALL_BUILDERS[settings.algorithm](grid, createRandomInt(seed));
   const solution = findSolution(cellMask, grid, walls, settings);
   return {
-    cols,
-    rows,
-    mask,
-    cellCount,
+    ...cellMask,
     walls: removePadding(grid, walls),
     start: solution[0],
     goal: solution[solution.length - 1],

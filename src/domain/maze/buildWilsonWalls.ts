@@ -1,7 +1,7 @@
 import { buildBoundaryWalls } from './buildBoundaryWalls';
 import { buildDualGraph } from './buildDualGraph';
 import type { RandomInt } from './createRandomInt';
-import { CLOCKWISE, DIRECTION_COUNT, OPPOSITE_WALL_BITS, WALL_BITS } from './directions';
+import { DIRECTIONS } from './directions';
 import type { PaddedGrid } from './paddedGrid';
 
 /**
@@ -15,6 +15,7 @@ import type { PaddedGrid } from './paddedGrid';
  */
 export function buildWilsonWalls(grid: PaddedGrid, randomInt: RandomInt): Uint8Array {
   const { cells, offsets } = grid;
+  const { directionCount, clockwise, wallBits, oppositeWallBits } = DIRECTIONS;
   const { vertexByCorner, outerVertices, edgesByHole, leftCellOffsets, rightCellOffsets } =
     buildDualGraph(grid);
   const walls = buildBoundaryWalls(grid);
@@ -31,7 +32,7 @@ export function buildWilsonWalls(grid: PaddedGrid, randomInt: RandomInt): Uint8A
       const holeEdges = edgesByHole.get(vertex);
       const edge = holeEdges
         ? holeEdges[randomInt(holeEdges.length)]
-        : vertex * DIRECTION_COUNT + randomInt(DIRECTION_COUNT);
+        : (vertex << 2) | randomInt(directionCount);
       lastEdgeByVertex[vertex] = edge;
       vertex = vertexByCorner[(edge >> 2) + offsets[edge & 3]];
     }
@@ -42,9 +43,9 @@ export function buildWilsonWalls(grid: PaddedGrid, randomInt: RandomInt): Uint8A
       isInTree[vertex] = 1;
       const corner = lastEdgeByVertex[vertex] >> 2;
       const direction = lastEdgeByVertex[vertex] & 3;
-      const leftToRight = CLOCKWISE[direction];
-      walls[corner + leftCellOffsets[direction]] |= WALL_BITS[leftToRight];
-      walls[corner + rightCellOffsets[direction]] |= OPPOSITE_WALL_BITS[leftToRight];
+      const leftToRight = clockwise[direction];
+      walls[corner + leftCellOffsets[direction]] |= wallBits[leftToRight];
+      walls[corner + rightCellOffsets[direction]] |= oppositeWallBits[leftToRight];
       vertex = vertexByCorner[corner + offsets[direction]];
     }
   }

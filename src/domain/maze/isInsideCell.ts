@@ -4,6 +4,7 @@ import type { CellCoordinate } from './types';
 
 /** Returns whether `cell` belongs to the mask. A cell beyond the grid does not. */
 export function isInsideCell({ cols, mask }: CellMask, { col, row }: CellCoordinate): boolean {
-  // A row beyond the grid reads past the array, but a column would wrap into the adjacent row.
-  return col >= 0 && col < cols && mask[row * cols + col] === true;
+  // Without these checks, the index could be that of another cell.
+  if (col < 0 || col >= cols || !Number.isInteger(row)) return false;
+  return mask[row * cols + col] === true;
 }

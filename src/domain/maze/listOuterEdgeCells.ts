@@ -1,4 +1,4 @@
-import { DIRECTION_COUNT, WALL_BITS } from './directions';
+import { DIRECTIONS } from './directions';
 import type { PaddedGrid } from './paddedGrid';
 import { traceOuterEdge } from './traceOuterEdge';
 
@@ -22,6 +22,7 @@ export function listOuterEdgeCells(
   root: number
 ): OuterEdgeCell[] {
   const { cells, offsets } = grid;
+  const { directionCount, wallBits } = DIRECTIONS;
   const outerSides = traceOuterEdge(grid);
   const edgeCells: OuterEdgeCell[] = [];
   const depths = new Int32Array(walls.length).fill(-1);
@@ -40,8 +41,8 @@ export function listOuterEdgeCells(
       ancestorDepth = depth;
     }
     const cellWalls = walls[cell];
-    for (let direction = 0; direction < DIRECTION_COUNT; direction++) {
-      if (cellWalls & WALL_BITS[direction]) continue;
+    for (let direction = 0; direction < directionCount; direction++) {
+      if (cellWalls & wallBits[direction]) continue;
       const nextCell = cell + offsets[direction];
       if (depths[nextCell] !== -1) continue;
       depths[nextCell] = depth + 1;

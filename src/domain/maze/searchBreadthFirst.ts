@@ -1,5 +1,5 @@
+import { DIRECTIONS } from './directions';
 import type { PaddedGrid } from './paddedGrid';
-import { WALL_EAST, WALL_NORTH, WALL_SOUTH, WALL_WEST } from './types';
 
 export type SearchTree = {
   /** For each cell, the next cell on the way to the root. The root has 0. */
@@ -11,6 +11,7 @@ export type SearchTree = {
 /** Searches a perfect maze from `root`. It has no cycles, so only a cell's parent is ever visited. */
 export function searchBreadthFirst(grid: PaddedGrid, walls: Uint8Array, root: number): SearchTree {
   const { stride, cells } = grid;
+  const [northWall, eastWall, southWall, westWall] = DIRECTIONS.wallBits;
   const parents = new Int32Array(walls.length);
   const queue = new Int32Array(cells.length);
   let queueLength = 0;
@@ -20,19 +21,19 @@ export function searchBreadthFirst(grid: PaddedGrid, walls: Uint8Array, root: nu
     const cell = queue[index];
     const parent = parents[cell];
     const cellWalls = walls[cell];
-    if (!(cellWalls & WALL_NORTH) && cell - stride !== parent) {
+    if (!(cellWalls & northWall) && cell - stride !== parent) {
       parents[cell - stride] = cell;
       queue[queueLength++] = cell - stride;
     }
-    if (!(cellWalls & WALL_EAST) && cell + 1 !== parent) {
+    if (!(cellWalls & eastWall) && cell + 1 !== parent) {
       parents[cell + 1] = cell;
       queue[queueLength++] = cell + 1;
     }
-    if (!(cellWalls & WALL_SOUTH) && cell + stride !== parent) {
+    if (!(cellWalls & southWall) && cell + stride !== parent) {
       parents[cell + stride] = cell;
       queue[queueLength++] = cell + stride;
     }
-    if (!(cellWalls & WALL_WEST) && cell - 1 !== parent) {
+    if (!(cellWalls & westWall) && cell - 1 !== parent) {
       parents[cell - 1] = cell;
       queue[queueLength++] = cell - 1;
     }

@@ -1,4 +1,4 @@
-import { CLOCKWISE, COUNTERCLOCKWISE, NORTH, WALL_BITS } from './directions';
+import { DIRECTIONS } from './directions';
 import type { PaddedGrid } from './paddedGrid';
 
 /**
@@ -7,22 +7,23 @@ import type { PaddedGrid } from './paddedGrid';
  * of the outline, because an opening into it would lead nowhere.
  */
 export function traceOuterEdge({ isInside, cells, offsets }: PaddedGrid): Uint8Array {
+  const { north, clockwise, counterclockwise, wallBits } = DIRECTIONS;
   const outerSides = new Uint8Array(isInside.length);
   const firstCell = cells[0];
   let cell = firstCell;
-  let side: number = NORTH;
+  let side: number = north;
   do {
-    outerSides[cell] |= WALL_BITS[side];
-    const nextCell = cell + offsets[CLOCKWISE[side]];
+    outerSides[cell] |= wallBits[side];
+    const nextCell = cell + offsets[clockwise[side]];
     const diagonalCell = nextCell + offsets[side];
     if (isInside[diagonalCell]) {
       cell = diagonalCell;
-      side = COUNTERCLOCKWISE[side];
+      side = counterclockwise[side];
     } else if (isInside[nextCell]) {
       cell = nextCell;
     } else {
-      side = CLOCKWISE[side];
+      side = clockwise[side];
     }
-  } while (cell !== firstCell || side !== NORTH);
+  } while (cell !== firstCell || side !== north);
   return outerSides;
 }
