@@ -1,0 +1,65 @@
+import { CANVAS_SIZE } from '@config/limits';
+
+import type { Region } from './region';
+
+/**
+ * The canvas at one bit per square unit. A row is a sequence of 32-bit words, and the most
+ * significant bit of a word is its leftmost pixel. The bits after a row's last pixel stay clear.
+ */
+export type Bitmap = Int32Array;
+
+const WORDS_PER_ROW = (CANVAS_SIZE >> 5) + 1;
+const ALL_BITS = -1;
+
+export function createBitmap(): Bitmap {
+  return new Int32Array(WORDS_PER_ROW * CANVAS_SIZE);
+}
+
+/** Returns false for a position beyond the canvas. */
+export function isPixelSet(bitmap: Bitmap, x: number, y: number): boolean {
+  if (x < 0 || x >= CANVAS_SIZE || y < 0 || y >= CANVAS_SIZE) return false;
+  return bitmap[(y | 0) * WORDS_PER_ROW + (x >> 5)] << (x & 31) < 0;
+}
+
+/** Sets or clears the pixels of `row` from `start` to `end`, exclusive, clipped to the canvas. */
+export function writeRun(
+  bitmap: Bitmap,
+  row: number,
+  start: number,
+  end: number,
+  isSet: boolean
+): void {
+  const firstPixel = start > 0 ? start : 0;
+  const lastPixel = (end < CANVAS_SIZE ? end : CANVAS_SIZE) - 1;
+  if (firstPixel > lastPixel) return;
+
+  const rowOffset = row * WORDS_PER_ROW;
+  const lastWord = rowOffset + (lastPixel >> 5);
+  let bits = (ALL_BITS >>> (firstPixel & 31)) | 0;
+  for (let word = rowOffset + (firstPixel >> 5); word <= lastWord; word++) {
+    if (word === lastWord) bits &= ALL_BITS << (31 - (lastPixel & 31));
+    if (isSet) bitmap[word] |= bits;
+    else bitmap[word] &= ~bits;
+    bits = ALL_BITS;
+  }
+}
+
+export function convertBitmapToRegion(bitmap: Bitmap): Region {
+  const region: Region = [];
+  for (let rowOffset = 0; rowOffset < bitmap.length; rowOffset += WORDS_PER_ROW) {
+    const runs: number[] = [];
+    // All bits are set inside a run and clear outside, so a word equal to it has no run boundary.
+    let currentBits = 0;
+    for (let word = 0; word < WORDS_PER_ROW; word++) {
+      let differentBits = bitmap[rowOffset + word] ^ currentBits;
+      while (differentBits !== 0) {
+        const bit = Math.clz32(differentBits);
+        runs.push(word * 32 + bit);
+        currentBits = ~currentBits;
+        differentBits ^= ALL_BITS >>> bit;
+      }
+    }
+    region.push(runs);
+  }
+  return region;
+}

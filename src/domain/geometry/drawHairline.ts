@@ -1,0 +1,36 @@
+import { CANVAS_SIZE } from '@config/limits';
+
+import type { Bitmap } from './bitmap';
+import { writeRun } from './bitmap';
+import { clamp } from './clamp';
+import type { Point } from './types';
+
+/**
+ * Sets every pixel that the polyline `points` passes through. A part beyond the canvas is drawn
+ * along the canvas edge, so a loop that leaves the canvas stays closed.
+ */
+export function drawHairline(bitmap: Bitmap, points: Point[]): void {
+  for (let index = 1; index < points.length; index++) {
+    const from = points[index - 1];
+    const to = points[index];
+    if (from.y <= to.y) drawSegment(bitmap, from, to);
+    else drawSegment(bitmap, to, from);
+  }
+}
+
+function drawSegment(bitmap: Bitmap, top: Point, bottom: Point): void {
+  const lastRow = getPixelCoordinate(bottom.y);
+  const slope = top.y === bottom.y ? 0 : (bottom.x - top.x) / (bottom.y - top.y);
+  let entryCol = getPixelCoordinate(top.x);
+  for (let row = getPixelCoordinate(top.y); row <= lastRow; row++) {
+    const exitX = row === lastRow ? bottom.x : top.x + (row + 1 - top.y) * slope;
+    const exitCol = getPixelCoordinate(exitX);
+    if (entryCol <= exitCol) writeRun(bitmap, row, entryCol, exitCol + 1, true);
+    else writeRun(bitmap, row, exitCol, entryCol + 1, true);
+    entryCol = exitCol;
+  }
+}
+
+function getPixelCoordinate(canvasCoordinate: number): number {
+  return clamp(canvasCoordinate, 0, CANVAS_SIZE - 1) | 0;
+}
