@@ -29,3 +29,6 @@ export type Services = {
   printer: Printer;
   sharing: Sharing;
 };
+
+/** The services that the operating system provides. Each entry point adds ads and billing. */
+export type PlatformServices = Omit<Services, 'adGate' | 'billing'>;
