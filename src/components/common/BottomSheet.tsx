@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal, Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layoutStyles } from '@styles/layout';
+import { useAppTheme } from '@styles/theme';
+import { radii, spacing } from '@styles/tokens';
+
+import { GlyphButton } from './GlyphButton';
+import { KeyboardSafeArea } from './KeyboardSafeArea';
+
+type BottomSheetProps = {
+  isVisible: boolean;
+  title: string;
+  /** Called for the close button, a tap on the scrim and Android's back button. */
+  onDismiss: () => void;
+  children: ReactNode;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+};
+
+export function BottomSheet({
+  isVisible,
+  title,
+  onDismiss,
+  children,
+  footer,
+}: BottomSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Portal>
+      <KeyboardSafeArea>
+        <Modal
+          visible={isVisible}
+          onDismiss={onDismiss}
+          overlayAccessibilityLabel={t('common.close')}
+          style={[styles.wrapper, { marginTop: insets.top + spacing.lg }]}
+          contentContainerStyle={[
+            layoutStyles.column,
+            styles.sheet,
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="titleLarge" numberOfLines={2} style={layoutStyles.fill}>
+              {title}
+            </Text>
+            <GlyphButton icon="close" label={t('common.close')} onPress={onDismiss} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+            {children}
+          </ScrollView>
+          {footer !== undefined && <View style={[styles.section, styles.footer]}>{footer}</View>}
+        </Modal>
+      </KeyboardSafeArea>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
+  sheet: {
+    maxHeight: '100%',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  section: { paddingHorizontal: spacing.lg, gap: spacing.md },
+  footer: { paddingTop: spacing.md },
+});

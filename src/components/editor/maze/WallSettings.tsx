@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { MAX_WALL_THICKNESS, MIN_WALL_THICKNESS } from '@config/limits';
+import type { MazeSettings } from '@domain/maze/types';
+
+import { LabelledSlider } from './LabelledSlider';
+import { SwatchRow } from './SwatchRow';
+
+type WallSettingsProps = {
+  settings: MazeSettings;
+  onChange: (changes: Partial<MazeSettings>) => void;
+  onOpenPicker: () => void;
+};
+
+export function WallSettings({
+  settings,
+  onChange,
+  onOpenPicker,
+}: WallSettingsProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <View>
+        <Text variant="labelLarge">{t('editor.style.wallColor')}</Text>
+        <SwatchRow
+          setting="wallColor"
+          value={settings.wallColor}
+          onChange={wallColor => onChange({ wallColor })}
+          onOpenPicker={onOpenPicker}
+        />
+      </View>
+      <LabelledSlider
+        label={t('editor.style.wallThickness')}
+        valueText={String(settings.wallThickness)}
+        min={MIN_WALL_THICKNESS}
+        max={MAX_WALL_THICKNESS}
+        value={settings.wallThickness}
+        onChange={wallThickness => onChange({ wallThickness })}
+      />
+    </>
+  );
+}

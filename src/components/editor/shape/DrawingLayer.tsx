@@ -1,0 +1,79 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+
+import { ViewportSvg } from '@components/viewport/ViewportSvg';
+import { CANVAS_SIZE } from '@config/limits';
+import { PEN_WIDTH } from '@config/strokeWidths';
+import type { Point } from '@domain/geometry/types';
+import type { Project } from '@domain/project/types';
+import type { Viewport } from '@hooks/viewport/useViewport';
+import { buildShapePaths } from '@rendering/shape/buildShapePaths';
+import { strokePath } from '@rendering/svg/SvgPath';
+import {
+  selectCellLayout,
+  selectCellSize,
+  selectShapeFill,
+  selectShapeHint,
+} from '@store/selectors/mazeSelectors';
+import { canvasColors } from '@styles/palettes';
+
+import { AreaOverlay } from './AreaOverlay';
+
+// In canvas units.
+const GRID_SPACING = 50;
+const GRID_DOT_WIDTH = 5;
+// In points.
+const OPEN_END_WIDTH = 10;
+const OPEN_END_HALO_WIDTH = 26;
+
+const TINT_OPACITY = 0.3;
+
+/** A round cap turns each zero-length segment into a dot. */
+function buildDotData(points: Point[]): string {
+  return points.map(({ x, y }) => `M${x} ${y}h.01`).join('');
+}
+
+const GRID_OFFSETS = Array.from(
+  { length: CANVAS_SIZE / GRID_SPACING },
+  (_, index) => (index + 0.5) * GRID_SPACING
+);
+const GRID_DATA = buildDotData(GRID_OFFSETS.flatMap(y => GRID_OFFSETS.map(x => ({ x, y }))));
+
+type DrawingLayerProps = { viewport: Viewport; project: Project; hasGrid: boolean };
+
+/** The finished strokes, the tint of what becomes the maze, and the area selection. */
+export const DrawingLayer = memo(function DrawingLayer({
+  viewport,
+  project,
+  hasGrid,
+}: DrawingLayerProps): ReactElement {
+  const fill = selectShapeFill(project);
+  const layout = selectCellLayout(project);
+  const cellSize = selectCellSize(project);
+  const paths = useMemo(() => buildShapePaths(fill, layout, cellSize), [fill, layout, cellSize]);
+  const openEndData = selectShapeHint(project).kind === 'open' ? buildDotData(fill.openEnds) : '';
+  const tint = { fillOpacity: TINT_OPACITY, fillRule: 'evenodd' } as const;
+
+  return (
+    <ViewportSvg viewport={viewport}>
+      {hasGrid && <Path {...strokePath(GRID_DATA, canvasColors.gridDot, GRID_DOT_WIDTH)} />}
+      <Path testID="kept-tint" d={paths.keptPath} fill={canvasColors.keptTint} {...tint} />
+      <Path testID="dropped-tint" d={paths.droppedPath} fill={canvasColors.droppedTint} {...tint} />
+      <Path d={paths.corridorPath} fill={canvasColors.keptTint} {...tint} />
+      <Path testID="pen-lines" {...strokePath(paths.linePath, canvasColors.line, PEN_WIDTH)} />
+      <Path
+        {...strokePath(paths.joinPath, canvasColors.line, PEN_WIDTH * 0.75)}
+        strokeDasharray={[0.1, PEN_WIDTH * 1.5]}
+      />
+      <AreaOverlay area={project} scale={viewport.scale} />
+      <Path
+        {...strokePath(openEndData, canvasColors.droppedTint, OPEN_END_HALO_WIDTH / viewport.scale)}
+        strokeOpacity={0.25}
+      />
+      <Path
+        testID="open-ends"
+        {...strokePath(openEndData, canvasColors.openEnd, OPEN_END_WIDTH / viewport.scale)}
+      />
+    </ViewportSvg>
+  );
+});

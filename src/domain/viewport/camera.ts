@@ -1,0 +1,86 @@
+import type { Point, Rect, Size } from '@domain/geometry/types';
+
+/** Maps a point `p` to `p * scale + (x, y)`. */
+export type Transform = { scale: number; x: number; y: number };
+
+/** The user's pan and zoom, applied after the content has been fitted to the viewport. */
+export type Camera = Transform;
+
+export type CameraLimits = {
+  viewportSize: Size;
+  /** The content's rectangle in the viewport, before the camera applies. */
+  fittedContent: Rect;
+  maxZoom: number;
+};
+
+export const FITTED_CAMERA: Camera = { scale: 1, x: 0, y: 0 };
+
+// A worklet captures the functions that it calls when it is created, so callees come first.
+
+function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
+
+export function applyTransform({ scale, x, y }: Transform, point: Point): Point {
+  'worklet';
+  return { x: point.x * scale + x, y: point.y * scale + y };
+}
+
+export function invertTransform({ scale, x, y }: Transform, point: Point): Point {
+  'worklet';
+  return { x: (point.x - x) / scale, y: (point.y - y) / scale };
+}
+
+export function transformRect(transform: Transform, rect: Rect): Rect {
+  return {
+    ...applyTransform(transform, rect),
+    w: rect.w * transform.scale,
+    h: rect.h * transform.scale,
+  };
+}
+
+/** Returns the transform that centres `content` in `size`, as large as `padding` allows. */
+export function fitContent(content: Rect, size: Size, padding: number): Transform {
+  const scale = Math.min(
+    Math.max(size.width - 2 * padding, 1) / content.w,
+    Math.max(size.height - 2 * padding, 1) / content.h
+  );
+  return {
+    scale,
+    x: size.width / 2 - (content.x + content.w / 2) * scale,
+    y: size.height / 2 - (content.y + content.h / 2) * scale,
+  };
+}
+
+/** Keeps the viewport inside its fitted extent and its centre on the content, along one axis. */
+function clampOffset(
+  offset: number,
+  zoom: number,
+  viewportLength: number,
+  contentStart: number,
+  contentLength: number
+): number {
+  'worklet';
+  const center = viewportLength / 2;
+  const min = Math.max(viewportLength * (1 - zoom), center - (contentStart + contentLength) * zoom);
+  return clamp(offset, min, Math.min(0, center - contentStart * zoom));
+}
+
+/** Returns the camera within `limits` that best shows `fittedPoint` at `screenPoint` and `zoom`. */
+export function aimCamera(
+  fittedPoint: Point,
+  screenPoint: Point,
+  zoom: number,
+  { viewportSize, fittedContent: content, maxZoom }: CameraLimits
+): Camera {
+  'worklet';
+  const scale = clamp(zoom, 1, maxZoom);
+  const x = screenPoint.x - fittedPoint.x * scale;
+  const y = screenPoint.y - fittedPoint.y * scale;
+  return {
+    scale,
+    x: clampOffset(x, scale, viewportSize.width, content.x, content.w),
+    y: clampOffset(y, scale, viewportSize.height, content.y, content.h),
+  };
+}

@@ -1,0 +1,17 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { editorHistorySlice } from './slices/editorHistorySlice';
+import { entitlementSlice } from './slices/entitlementSlice';
+import { exportLedgerSlice } from './slices/exportLedgerSlice';
+import { noticeSlice } from './slices/noticeSlice';
+import { preferencesSlice } from './slices/preferencesSlice';
+import { projectsSlice } from './slices/projectsSlice';
+
+export const rootReducer = combineSlices(
+  editorHistorySlice,
+  entitlementSlice,
+  exportLedgerSlice,
+  noticeSlice,
+  preferencesSlice,
+  projectsSlice
+);

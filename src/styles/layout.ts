@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+
+import { sizes } from './tokens';
+
+export const layoutStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  /** Full width on a phone; a centred column on a tablet. */
+  column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+});
