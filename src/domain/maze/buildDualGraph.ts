@@ -7,7 +7,7 @@ import type { PaddedGrid } from './paddedGrid';
  * A corner has the index of the cell to its south-east. A corner between four inside cells is a
  * vertex of its own. All corners of one boundary contour are a single vertex, identified by the
  * first of them. An edge is a side shared by two inside cells, that is, a possible inner wall. It
- * is directed and encoded as `corner << 2 | direction`.
+ * is directed and encoded as `(corner << 2) | direction`.
  */
 export type DualGraph = {
   vertexByCorner: Int32Array;

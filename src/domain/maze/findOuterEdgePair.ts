@@ -1,49 +1,68 @@
+import type { OuterEdgeCell } from './listOuterEdgeCells';
 import { listOuterEdgeCells } from './listOuterEdgeCells';
 import type { PaddedGrid } from './paddedGrid';
 import { getCellCoordinate } from './paddedGrid';
 
-/** The search ends once it has compared this many pairs. More puts the markers farther apart. */
+/**
+ * The search ends once it has found this many pairs. A higher count puts the markers farther apart,
+ * and any change moves the markers of saved mazes.
+ */
 const SUFFICIENT_PAIR_COUNT = 500;
 
 /** Path lengths in steps, both limits included. */
-export type DistanceRange = { min: number; max: number };
+type DistanceRange = { min: number; max: number };
+
+type CellPair = [number, number];
 
 /**
  * Returns two cells on the outer edge whose path length is in `range`, or null when no such pair
- * exists. Of the pairs that it compares, it takes the one farthest apart in a straight line, so
- * that the solution crosses the shape.
+ * exists. Of the pairs that it finds, it takes the one farthest apart in a straight line, so that
+ * the solution crosses the shape.
  */
 export function findOuterEdgePair(
   grid: PaddedGrid,
   walls: Uint8Array,
   root: number,
-  { min, max }: DistanceRange
-): [number, number] | null {
-  const edgeCells = listOuterEdgeCells(grid, walls, root);
-  let bestPair: [number, number] | null = null;
-  let bestSeparation = 0;
-  let pairCount = 0;
-
-  for (let index = 0; index < edgeCells.length && pairCount < SUFFICIENT_PAIR_COUNT; index++) {
-    const first = edgeCells[index];
-    const firstCoordinate = getCellCoordinate(grid, first.cell);
-    let ancestorDepth = first.depth;
-    for (let secondIndex = index + 1; secondIndex < edgeCells.length; secondIndex++) {
-      const second = edgeCells[secondIndex];
-      if (second.ancestorDepth < ancestorDepth) ancestorDepth = second.ancestorDepth;
-      const distance = first.depth + second.depth - 2 * ancestorDepth;
-      if (distance < min || distance > max) continue;
-
-      pairCount++;
-      const { col, row } = getCellCoordinate(grid, second.cell);
-      const deltaCol = col - firstCoordinate.col;
-      const deltaRow = row - firstCoordinate.row;
-      const separation = deltaCol * deltaCol + deltaRow * deltaRow;
-      if (separation > bestSeparation) {
-        bestSeparation = separation;
-        bestPair = [first.cell, second.cell];
-      }
+  range: DistanceRange
+): CellPair | null {
+  let bestPair: CellPair | null = null;
+  let maxSquaredSeparation = 0;
+  for (const pair of listPairsInRange(listOuterEdgeCells(grid, walls, root), range)) {
+    const first = getCellCoordinate(grid, pair[0]);
+    const second = getCellCoordinate(grid, pair[1]);
+    const squaredSeparation = (second.col - first.col) ** 2 + (second.row - first.row) ** 2;
+    if (squaredSeparation > maxSquaredSeparation) {
+      maxSquaredSeparation = squaredSeparation;
+      bestPair = pair;
     }
   }
   return bestPair;
+}
+
+function listPairsInRange(edgeCells: OuterEdgeCell[], { min, max }: DistanceRange): CellPair[] {
+  const pairs: CellPair[] = [];
+  const distances = new Int32Array(edgeCells.length);
+  let firstIndex = 0;
+  while (firstIndex < edgeCells.length && pairs.length < SUFFICIENT_PAIR_COUNT) {
+    const first = edgeCells[firstIndex];
+    let ancestorDepth = first.depth;
+    // The fewest steps by which a path from `first` misses the range; not positive after a match.
+    let minError = Infinity;
+    for (let index = firstIndex + 1; index < edgeCells.length; index++) {
+      const second = edgeCells[index];
+      if (second.ancestorDepth < ancestorDepth) ancestorDepth = second.ancestorDepth;
+      const distance = first.depth + second.depth - 2 * ancestorDepth;
+      distances[index] = distance;
+
+      const error = distance < min ? min - distance : distance - max;
+      if (error <= 0) pairs.push([first.cell, second.cell]);
+      if (error < minError) minError = error;
+    }
+
+    // By the triangle inequality, a cell nearer to `first` than `minError` has no match either.
+    // Skipping those cells keeps a long outline without matches from taking quadratic time.
+    firstIndex++;
+    while (firstIndex < edgeCells.length && distances[firstIndex] < minError) firstIndex++;
+  }
+  return pairs;
 }

@@ -11,7 +11,8 @@ const SIDES_BY_PRIORITY = [WALL_NORTH, WALL_SOUTH, WALL_WEST, WALL_EAST];
 
 /**
  * Returns the `WALL_*` bit of the side on which to draw an opening beside a marker at `cell`, or
- * null when `cell` is not on the outer edge of the connected `cellMask`. A hole's edge is not outer.
+ * null when `cell` is not on the outer edge of the connected `cellMask`. The edge of a hole does
+ * not count. Each call reads the whole mask.
  */
 export function findOuterSide(cellMask: CellMask, cell: CellCoordinate): number | null {
   if (!isInsideCell(cellMask, cell)) return null;

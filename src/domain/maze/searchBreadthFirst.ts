@@ -8,7 +8,10 @@ export type SearchTree = {
   farthestCell: number;
 };
 
-/** Searches a perfect maze from `root`. It has no cycles, so only a cell's parent is ever visited. */
+/**
+ * Searches a perfect maze from `root`. The maze has no cycles, so the search needs no visited set:
+ * every open side but the parent's leads to a new cell.
+ */
 export function searchBreadthFirst(grid: PaddedGrid, walls: Uint8Array, root: number): SearchTree {
   const { stride, cells } = grid;
   const [northWall, eastWall, southWall, westWall] = DIRECTIONS.wallBits;
