@@ -1,11 +1,11 @@
 const { expo } = require('../app.json');
 
-// Asset paths are relative to this directory. Config plugins affect only native builds.
+// Config plugins and app icons affect only native builds, which start from app.json.
 module.exports = {
   ...expo,
   platforms: [...expo.platforms, 'web'],
-  icon: '../assets/icon.png',
+  icon: undefined,
   android: { ...expo.android, adaptiveIcon: undefined },
-  web: { favicon: '../assets/favicon.png' },
+  web: { favicon: require.resolve('../assets/favicon.png') },
   plugins: [],
 };
