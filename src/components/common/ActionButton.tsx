@@ -15,6 +15,8 @@ type ActionButtonProps = {
   onPress: () => void;
   mode?: Mode;
   icon?: GlyphName;
+  /** Replaces the primary colour of an outlined or text button that sits on a tinted panel. */
+  textColor?: string;
   disabled?: boolean;
   /** Shows a spinner in place of the icon and ignores presses. */
   isLoading?: boolean;
@@ -24,12 +26,13 @@ type ActionButtonProps = {
 function getButtonColors(
   mode: Mode,
   disabled: boolean,
-  colors: Palette
+  colors: Palette,
+  textColor = colors.primary
 ): { background: string; content: string } {
   if (mode !== 'contained') {
     return {
       background: 'transparent',
-      content: disabled ? colors.onSurfaceDisabled : colors.primary,
+      content: disabled ? colors.onSurfaceDisabled : textColor,
     };
   }
   return disabled
@@ -43,12 +46,13 @@ export function ActionButton({
   onPress,
   mode = 'contained',
   icon,
+  textColor,
   disabled = false,
   isLoading = false,
   style,
 }: ActionButtonProps): ReactElement {
   const { colors } = useAppTheme();
-  const { background, content } = getButtonColors(mode, disabled, colors);
+  const { background, content } = getButtonColors(mode, disabled, colors, textColor);
 
   return (
     <TouchableRipple

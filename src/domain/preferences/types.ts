@@ -1,7 +1,9 @@
 import type { Language } from '@config/languages';
 import type { PaperName } from '@config/paper';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export type Preferences = {
   defaultPaper: PaperName;
