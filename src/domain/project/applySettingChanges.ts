@@ -1,11 +1,18 @@
 import type { MazeSettings } from '@domain/maze/types';
 
-/** Returns `settings` with `changes`. A difficulty or a new cell size resets dragged markers. */
+/**
+ * Returns `settings` with `changes` and what follows from them: a difficulty or a new cell size
+ * resets dragged markers, and a background colour switches the background to it.
+ */
 export function applySettingChanges(
   settings: MazeSettings,
   changes: Partial<MazeSettings>
 ): MazeSettings {
   const next = { ...settings, ...changes };
-  const shouldResetMarkers = 'difficulty' in changes || next.cellSize !== settings.cellSize;
-  return shouldResetMarkers ? { ...next, start: null, goal: null } : next;
+  if ('difficulty' in changes || next.cellSize !== settings.cellSize) {
+    next.start = null;
+    next.goal = null;
+  }
+  if ('backgroundColor' in changes) next.background = 'color';
+  return next;
 }

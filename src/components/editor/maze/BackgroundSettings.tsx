@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
 
 import { SegmentedControl } from '@components/common/SegmentedControl';
 import type { Background, MazeSettings } from '@domain/maze/types';
@@ -25,7 +24,6 @@ export function BackgroundSettings({
 
   return (
     <>
-      <Text variant="labelLarge">{t('editor.style.background')}</Text>
       <SegmentedControl
         label={t('editor.style.background')}
         options={backgrounds.map(value => ({
@@ -36,14 +34,12 @@ export function BackgroundSettings({
         value={backgrounds.includes(settings.background) ? settings.background : 'white'}
         onChange={background => onChange({ background })}
       />
-      {settings.background === 'color' && (
-        <SwatchRow
-          setting="backgroundColor"
-          value={settings.backgroundColor}
-          onChange={backgroundColor => onChange({ backgroundColor })}
-          onOpenPicker={onOpenPicker}
-        />
-      )}
+      <SwatchRow
+        setting="backgroundColor"
+        value={settings.background === 'color' ? settings.backgroundColor : null}
+        onChange={backgroundColor => onChange({ backgroundColor })}
+        onOpenPicker={onOpenPicker}
+      />
     </>
   );
 }

@@ -16,7 +16,7 @@ import { PuzzleSettings } from './PuzzleSettings';
 import { TabBar } from './TabBar';
 import { WallSettings } from './WallSettings';
 
-const TABS = ['puzzle', 'style'] as const;
+const TABS = ['puzzle', 'walls', 'background'] as const;
 
 type MazeSettingsTabsProps = { project: Project; previewedProject: Project };
 
@@ -52,26 +52,27 @@ export function MazeSettingsTabs({
         onChange={setTab}
       />
       <ScrollView key={tab} persistentScrollbar contentContainerStyle={styles.content}>
-        {tab === 'puzzle' ? (
+        {tab === 'puzzle' && (
           <PuzzleSettings
             settings={settings}
             previewedProject={previewedProject}
             onChange={onChange}
           />
-        ) : (
-          <>
-            <WallSettings
-              settings={settings}
-              onChange={onChange}
-              onOpenPicker={() => setPickedSetting('wallColor')}
-            />
-            <BackgroundSettings
-              settings={settings}
-              hasPhoto={hasPhoto}
-              onChange={onChange}
-              onOpenPicker={() => setPickedSetting('backgroundColor')}
-            />
-          </>
+        )}
+        {tab === 'walls' && (
+          <WallSettings
+            settings={settings}
+            onChange={onChange}
+            onOpenPicker={() => setPickedSetting('wallColor')}
+          />
+        )}
+        {tab === 'background' && (
+          <BackgroundSettings
+            settings={settings}
+            hasPhoto={hasPhoto}
+            onChange={onChange}
+            onOpenPicker={() => setPickedSetting('backgroundColor')}
+          />
         )}
       </ScrollView>
     </>
@@ -79,5 +80,5 @@ export function MazeSettingsTabs({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.sm },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.md },
 });

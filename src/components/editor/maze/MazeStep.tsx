@@ -20,8 +20,8 @@ import { MazePreview } from './MazePreview';
 import { MazeSettingsTabs } from './MazeSettingsTabs';
 import { PreviewChip } from './PreviewChip';
 
-/** Fits either tab at the default text size, so the preview keeps its size between them. */
-const SETTINGS_HEIGHT = 280;
+/** Fits each tab at the default text size, so the preview keeps its size between them. */
+const SETTINGS_HEIGHT = 244;
 
 type MazeStepProps = { project: Project; onPlay: () => void; onExport: () => void };
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 
 import { SWATCHES, type ColorSetting } from '@styles/swatches';
 import { useAppTheme } from '@styles/theme';
@@ -10,7 +11,8 @@ import { Swatch } from './Swatch';
 
 type SwatchRowProps = {
   setting: ColorSetting;
-  value: string;
+  /** Null when the setting is not in use. */
+  value: string | null;
   onChange: (color: string) => void;
   onOpenPicker: () => void;
 };
@@ -23,26 +25,29 @@ export function SwatchRow({
 }: SwatchRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const isCustom = SWATCHES[setting].every(({ color }) => color !== value);
+  const isCustom = value !== null && SWATCHES[setting].every(({ color }) => color !== value);
 
   return (
-    <View role="radiogroup" aria-label={t(`editor.style.${setting}`)} style={styles.row}>
-      {SWATCHES[setting].map(({ name, color }) => (
+    <View>
+      <Text variant="labelLarge">{t(`editor.style.${setting}`)}</Text>
+      <View role="radiogroup" aria-label={t(`editor.style.${setting}`)} style={styles.row}>
+        {SWATCHES[setting].map(({ name, color }) => (
+          <Swatch
+            key={name}
+            color={color}
+            label={t(`editor.style.colors.${name}`)}
+            isSelected={color === value}
+            onPress={() => onChange(color)}
+          />
+        ))}
         <Swatch
-          key={name}
-          color={color}
-          label={t(`editor.style.colors.${name}`)}
-          isSelected={color === value}
-          onPress={() => onChange(color)}
+          color={isCustom ? value : colors.surfaceVariant}
+          label={t('editor.style.customColor')}
+          icon="palette-outline"
+          isSelected={isCustom}
+          onPress={onOpenPicker}
         />
-      ))}
-      <Swatch
-        color={isCustom ? value : colors.surfaceVariant}
-        label={t('editor.style.customColor')}
-        icon="palette-outline"
-        isSelected={isCustom}
-        onPress={onOpenPicker}
-      />
+      </View>
     </View>
   );
 }

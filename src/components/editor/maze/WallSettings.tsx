@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import { MAX_WALL_THICKNESS, MIN_WALL_THICKNESS } from '@config/limits';
 import type { MazeSettings } from '@domain/maze/types';
@@ -24,15 +22,12 @@ export function WallSettings({
 
   return (
     <>
-      <View>
-        <Text variant="labelLarge">{t('editor.style.wallColor')}</Text>
-        <SwatchRow
-          setting="wallColor"
-          value={settings.wallColor}
-          onChange={wallColor => onChange({ wallColor })}
-          onOpenPicker={onOpenPicker}
-        />
-      </View>
+      <SwatchRow
+        setting="wallColor"
+        value={settings.wallColor}
+        onChange={wallColor => onChange({ wallColor })}
+        onOpenPicker={onOpenPicker}
+      />
       <LabelledSlider
         label={t('editor.style.wallThickness')}
         valueText={String(settings.wallThickness)}

@@ -50,7 +50,7 @@ export function ShapeStep({ project, onNext }: ShapeStepProps): ReactElement {
     >
       <ScrollView style={styles.scroller} contentContainerStyle={styles.controls}>
         <ShapeStatus project={project} toolState={toolState} tracing={tracing} />
-        <ShapeToolbar toolState={toolState} tracing={tracing} />
+        <ShapeToolbar projectId={project.id} toolState={toolState} tracing={tracing} />
         <AreaControl value={project.areaMode} onChange={changeAreaMode} />
       </ScrollView>
       <EditorFooter>

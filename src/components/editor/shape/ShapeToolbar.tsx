@@ -15,6 +15,7 @@ const DRAWING_TOOLS = [
 ] as const;
 
 type ShapeToolbarProps = {
+  projectId: string;
   toolState: CanvasToolState;
   tracing: OutlineTracing | null;
 };
