@@ -1,6 +1,7 @@
 import { CANVAS_SIZE } from '@config/limits';
 
 import type { Region } from './region';
+import type { Point } from './types';
 
 /**
  * The canvas at one bit per square unit. A row is a sequence of 32-bit words, and the most
@@ -10,15 +11,22 @@ export type Bitmap = Int32Array;
 
 const WORDS_PER_ROW = (CANVAS_SIZE >> 5) + 1;
 const ALL_BITS = -1;
+const LEFTMOST_BIT = 1 << 31;
 
 export function createBitmap(): Bitmap {
   return new Int32Array(WORDS_PER_ROW * CANVAS_SIZE);
 }
 
-/** Returns false for a position beyond the canvas. */
+/** Returns the column or row of `canvasCoordinate`; beyond the canvas, the nearest one. */
+export function getPixelCoordinate(canvasCoordinate: number): number {
+  if (canvasCoordinate < 0) return 0;
+  return canvasCoordinate < CANVAS_SIZE ? canvasCoordinate | 0 : CANVAS_SIZE - 1;
+}
+
 export function isPixelSet(bitmap: Bitmap, x: number, y: number): boolean {
-  if (x < 0 || x >= CANVAS_SIZE || y < 0 || y >= CANVAS_SIZE) return false;
-  return bitmap[(y | 0) * WORDS_PER_ROW + (x >> 5)] << (x & 31) < 0;
+  const col = getPixelCoordinate(x);
+  const word = bitmap[getPixelCoordinate(y) * WORDS_PER_ROW + (col >> 5)];
+  return (word & (LEFTMOST_BIT >>> (col & 31))) !== 0;
 }
 
 /** Sets or clears the pixels of `row` from `start` to `end`, exclusive, clipped to the canvas. */
@@ -42,6 +50,29 @@ export function writeRun(
     else bitmap[word] &= ~bits;
     bits = ALL_BITS;
   }
+}
+
+/** Whether all pixels of the box from `topLeft` to `bottomRight` are set, or all are clear. */
+export function isBoxUniform(
+  bitmap: Bitmap,
+  topLeft: Point,
+  bottomRight: Point,
+  isSet: boolean
+): boolean {
+  const firstPixel = getPixelCoordinate(topLeft.x);
+  const lastPixel = getPixelCoordinate(bottomRight.x);
+  const firstRowOffset = getPixelCoordinate(topLeft.y) * WORDS_PER_ROW;
+  const lastRowOffset = getPixelCoordinate(bottomRight.y) * WORDS_PER_ROW;
+  let bits = (ALL_BITS >>> (firstPixel & 31)) | 0;
+  for (let word = firstPixel >> 5; word <= lastPixel >> 5; word++) {
+    if (word === lastPixel >> 5) bits &= ALL_BITS << (31 - (lastPixel & 31));
+    const expectedBits = isSet ? bits : 0;
+    for (let rowOffset = firstRowOffset; rowOffset <= lastRowOffset; rowOffset += WORDS_PER_ROW) {
+      if ((bitmap[rowOffset + word] & bits) !== expectedBits) return false;
+    }
+    bits = ALL_BITS;
+  }
+  return true;
 }
 
 export function convertBitmapToRegion(bitmap: Bitmap): Region {

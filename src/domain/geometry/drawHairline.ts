@@ -1,8 +1,5 @@
-import { CANVAS_SIZE } from '@config/limits';
-
 import type { Bitmap } from './bitmap';
-import { writeRun } from './bitmap';
-import { clamp } from './clamp';
+import { getPixelCoordinate, writeRun } from './bitmap';
 import type { Point } from './types';
 
 /**
@@ -29,8 +26,4 @@ function drawSegment(bitmap: Bitmap, top: Point, bottom: Point): void {
     else writeRun(bitmap, row, exitCol, entryCol + 1, true);
     entryCol = exitCol;
   }
-}
-
-function getPixelCoordinate(canvasCoordinate: number): number {
-  return clamp(canvasCoordinate, 0, CANVAS_SIZE - 1) | 0;
 }

@@ -1,7 +1,7 @@
 import { CANVAS_SIZE } from '@config/limits';
 
 import type { Bitmap } from './bitmap';
-import { writeRun } from './bitmap';
+import { isBoxUniform, writeRun } from './bitmap';
 import { getDistance } from './distance';
 import type { Point } from './types';
 
@@ -17,6 +17,7 @@ const RIGHT = 1;
 export function drawWideLine(bitmap: Bitmap, points: Point[], width: number, isSet: boolean): void {
   const radius = width / 2;
   for (const chain of splitIntoDownwardChains(points)) {
+    if (isAlreadyDrawn(bitmap, chain, radius, isSet)) continue;
     const firstRow = getRowAtOrBelow(chain[0].y - radius);
     const rowCount = getRowAtOrBelow(chain[chain.length - 1].y + radius) - firstRow;
     const leftExtents = traceSide(chain, radius, LEFT, firstRow, rowCount);
@@ -26,6 +27,15 @@ export function drawWideLine(bitmap: Bitmap, points: Point[], width: number, isS
       writeRun(bitmap, firstRow + index, start, Math.round(rightExtents[index]), isSet);
     }
   }
+}
+
+/** A scribble mostly passes over its own area, which is cheaper to test than to draw again. */
+function isAlreadyDrawn(bitmap: Bitmap, chain: Point[], radius: number, isSet: boolean): boolean {
+  const left = chain.reduce((min, { x }) => Math.min(min, x), Infinity);
+  const right = chain.reduce((max, { x }) => Math.max(max, x), -Infinity);
+  const topLeft = { x: left - radius, y: chain[0].y - radius };
+  const bottomRight = { x: right + radius, y: chain[chain.length - 1].y + radius };
+  return isBoxUniform(bitmap, topLeft, bottomRight, isSet);
 }
 
 /** Splits `points` wherever the vertical direction changes, and orders each part by `y`. */

@@ -1,3 +1,5 @@
+import type { Point } from './types';
+
 /**
  * A run-length encoded set of pixels or cells. Each row lists its runs in ascending order as
  * `[start, end, start, end, ...]`, with `end` exclusive. Runs are never empty and never adjacent.
@@ -21,7 +23,7 @@ export function getRegionArea(region: Region): number {
   return area;
 }
 
-export function isInRegion(region: Region, x: number, y: number): boolean {
+export function isInRegion(region: Region, { x, y }: Point): boolean {
   const runs = region[Math.floor(y)] ?? [];
   return runs.findIndex(boundary => boundary > x) % 2 === 1;
 }

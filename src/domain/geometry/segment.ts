@@ -13,3 +13,14 @@ export function projectOntoSegment(point: Point, from: Point, to: Point): Point 
   const squaredLength = getSquaredDistance(from, to);
   return dotProduct >= squaredLength ? to : interpolatePoint(from, to, dotProduct / squaredLength);
 }
+
+/** Whether `point` is within `margin` of the segment's bounding box: cheaper than a projection. */
+export function isNearSegmentBounds(point: Point, from: Point, to: Point, margin: number): boolean {
+  const { x, y } = point;
+  return (
+    (from.x >= x - margin || to.x >= x - margin) &&
+    (from.x <= x + margin || to.x <= x + margin) &&
+    (from.y >= y - margin || to.y >= y - margin) &&
+    (from.y <= y + margin || to.y <= y + margin)
+  );
+}

@@ -8,6 +8,7 @@ import type { Point } from '@domain/geometry/types';
 import { cutPenLines } from './cutPenLines';
 import { findEnclosedArea } from './findEnclosedArea';
 import { joinLineEnds } from './joinLineEnds';
+import type { LineEnd } from './lineEnds';
 import { isClosedLine } from './lineEnds';
 import { paintBrushArea } from './paintBrushArea';
 import type { Stroke } from './types';
@@ -26,6 +27,8 @@ export type ShapeFill = {
   joins: [Point, Point][];
   /** The ends of `penLines` that have no join. */
   openEnds: Point[];
+  /** `openEnds` with the line that each belongs to. */
+  unjoinedEnds: LineEnd[];
 };
 
 /**
@@ -45,6 +48,7 @@ export function fillStrokes(strokes: Stroke[]): ShapeFill {
     penLines,
     joins,
     openEnds: unjoinedEnds.map(({ point }) => point),
+    unjoinedEnds,
   };
 }
 

@@ -1,15 +1,12 @@
-import { MIN_CELL_COUNT, MIN_CELL_SIZE } from '@config/limits';
+import { MAX_CELL_SIZE, MIN_CELL_COUNT, MIN_CELL_SIZE } from '@config/limits';
 import { getRegionArea } from '@domain/geometry/region';
 
 import type { ShapeFill } from './fillStrokes';
 import { countCells } from './findCellComponents';
 import type { Area } from './types';
 
-/**
- * How far the cell count can exceed the shape's area divided by a cell's area, through sampling
- * and corridors. Sizes that would need more are not tried.
- */
-const MAX_CELL_COUNT_RATIO = 2;
+/** How far sampling can raise the cell count above the shape's area divided by a cell's area. */
+const MAX_SAMPLING_RATIO = 2;
 
 /**
  * Returns the largest size up to `maxCellSize` that gives at least `MIN_CELL_COUNT` cells, or null.
@@ -21,10 +18,15 @@ export function findLargestCellSize(
   area: Area,
   maxCellSize: number
 ): number | null {
-  const maxCellArea = (MAX_CELL_COUNT_RATIO * getRegionArea(fill.inside)) / MIN_CELL_COUNT;
-  const firstSize = Math.min(maxCellSize, Math.floor(Math.sqrt(maxCellArea)));
+  const firstSize = Math.min(maxCellSize, getCellSizeBound(fill, area));
   for (let cellSize = firstSize; cellSize >= MIN_CELL_SIZE; cellSize--) {
     if (countCells(fill, area, cellSize) >= MIN_CELL_COUNT) return cellSize;
   }
   return null;
+}
+
+/** Corridors add cells outside the shape, so the shape's area gives a bound only without them. */
+function getCellSizeBound(fill: ShapeFill, area: Area): number {
+  if (area.shouldConnectComponents) return MAX_CELL_SIZE;
+  return Math.floor(Math.sqrt((MAX_SAMPLING_RATIO * getRegionArea(fill.inside)) / MIN_CELL_COUNT));
 }

@@ -1,6 +1,6 @@
 import { CANVAS_SIZE } from '@config/limits';
 import { getSquaredDistance } from '@domain/geometry/distance';
-import { projectOntoSegment } from '@domain/geometry/segment';
+import { isNearSegmentBounds, projectOntoSegment } from '@domain/geometry/segment';
 import type { SpatialIndex } from '@domain/geometry/spatialIndex';
 import { createSpatialIndex, insertItem, listNearbyItems } from '@domain/geometry/spatialIndex';
 import type { Point } from '@domain/geometry/types';
@@ -11,8 +11,8 @@ import { canConnectEnds, listLineEnds } from './lineEnds';
 /** Gaps shorter than this, 5% of the canvas, are closed without asking. */
 const JOIN_DISTANCE = CANVAS_SIZE / 20;
 
-/** In a dense drawing the small radius finds a line, and the full radius is never searched. */
-const SEARCH_RADII = [JOIN_DISTANCE / 8, JOIN_DISTANCE];
+/** In a dense drawing a small radius finds a line, and the full radius is never searched. */
+const SEARCH_RADII = [1, 8, JOIN_DISTANCE];
 
 /** The segment of `line` from the point at `index` to the next point. */
 type Segment = { line: Point[]; index: number };
@@ -31,10 +31,12 @@ export function joinLineEnds(lines: Point[][]): JoinedLines {
   const joinsByKey = new Map<string, [Point, Point]>();
   const unjoinedEnds: LineEnd[] = [];
   for (const end of ends) {
-    const targets = [findNearestEnd(end, endIndex), findNearestLinePoint(end, segmentIndex)];
-    if (targets.every(target => target === null)) unjoinedEnds.push(end);
+    const candidates = [findNearestEnd(end, endIndex), findNearestLinePoint(end, segmentIndex)];
+    const targets = candidates.filter(target => target !== null);
+    if (targets.length === 0) unjoinedEnds.push(end);
     for (const target of targets) {
-      if (target) joinsByKey.set(getJoinKey(end.point, target), [end.point, target]);
+      const key = getJoinKey(end.point, target);
+      if (!joinsByKey.has(key)) joinsByKey.set(key, [end.point, target]);
     }
   }
   const joins = [...joinsByKey.values()].filter(([from, to]) => getSquaredDistance(from, to) > 0);
@@ -64,7 +66,8 @@ function findNearestEnd(end: LineEnd, endIndex: SpatialIndex<LineEnd>): Point | 
 
 function findNearestLinePoint(end: LineEnd, segmentIndex: SpatialIndex<Segment>): Point | null {
   const leadingCount = countLeadingSegments(end);
-  return findNearestTarget(end.point, segmentIndex, ({ line, index }) => {
+  return findNearestTarget(end.point, segmentIndex, ({ line, index }, radius) => {
+    if (!isNearSegmentBounds(end.point, line[index], line[index + 1], radius)) return null;
     const indexFromEnd = end.isFirst ? index : line.length - 2 - index;
     if (line === end.line && indexFromEnd < leadingCount) return null;
     return projectOntoSegment(end.point, line[index], line[index + 1]);
@@ -86,13 +89,13 @@ function countLeadingSegments({ point, line, isFirst }: LineEnd): number {
 function findNearestTarget<Item>(
   origin: Point,
   index: SpatialIndex<Item>,
-  getTarget: (item: Item) => Point | null
+  getTarget: (item: Item, radius: number) => Point | null
 ): Point | null {
   for (const radius of SEARCH_RADII) {
     let nearest: Point | null = null;
     let minSquaredDistance = radius * radius;
     for (const item of listNearbyItems(index, origin, radius)) {
-      const target = getTarget(item);
+      const target = getTarget(item, radius);
       const squaredDistance = target ? getSquaredDistance(origin, target) : Infinity;
       if (squaredDistance < minSquaredDistance) {
         nearest = target;

@@ -9,7 +9,7 @@ const MAX_MEETING_DISTANCE = PEN_WIDTH;
  * A line can be closed on itself when it is this many times as long as the distance between its
  * ends. A straighter line would enclose only a sliver.
  */
-const MIN_CLOSABLE_LENGTH_RATIO = 1.2;
+const MIN_CLOSABLE_LENGTH_RATIO = 1.05;
 
 /** One end of a pen line that is not closed. */
 export type LineEnd = { point: Point; line: Point[]; isFirst: boolean; isLineClosable: boolean };
