@@ -1,8 +1,8 @@
-import type { PixelMask, Plane } from './types';
+import type { Plane } from './types';
 
 /** Writes the moving average of one row or column to `output`, repeating the end values. */
 function blurLine(
-  input: Float32Array | Uint8Array,
+  input: Float32Array,
   output: Float32Array,
   first: number,
   last: number,
@@ -24,7 +24,7 @@ function blurLine(
 }
 
 /** Returns the mean of the square of side `2 * radius + 1` around each pixel. */
-export function blurPlane({ width, height, values }: Plane | PixelMask, radius: number): Plane {
+export function blurPlane({ width, height, values }: Plane, radius: number): Plane {
   const rowMeans = new Float32Array(values.length);
   for (let y = 0; y < height; y++) {
     blurLine(values, rowMeans, y * width, (y + 1) * width - 1, 1, radius);

@@ -74,6 +74,13 @@ export function measureResidual(surface: ColorSurface, { terms, channels }: Colo
   return Math.sqrt(sumOfSquares);
 }
 
+/** Returns the sum of the absolute non-constant coefficients, which is 0 for a flat colour. */
+export function measureVariation(surface: ColorSurface): number {
+  return surface
+    .flatMap(quadratic => quadratic.slice(1))
+    .reduce((sum, value) => sum + Math.abs(value), 0);
+}
+
 function renderQuadratic(quadratic: Quadratic, { width, height }: Size): Plane {
   const [constant, linearU, linearV, squareU, productUv, squareV] = quadratic;
   const values = new Float32Array(width * height);

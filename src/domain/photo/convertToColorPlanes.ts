@@ -4,6 +4,9 @@ import type { ColorPlanes, RgbaImage } from './types';
 /** Radius of the blur that suppresses sensor noise, in pixels. Larger values erase pen lines. */
 const DENOISE_RADIUS = 1;
 
+/** Scale of chroma against luma. At this value all three channels carry about the same noise. */
+const CHROMA_WEIGHT = 0.5;
+
 /** Splits `image` into denoised luma and chroma. Alpha is ignored. */
 export function convertToColorPlanes({ width, height, data }: RgbaImage): ColorPlanes {
   const pixelCount = width * height;
@@ -15,8 +18,8 @@ export function convertToColorPlanes({ width, height, data }: RgbaImage): ColorP
     const green = data[index * 4 + 1];
     const blue = data[index * 4 + 2];
     luma[index] = (red + 2 * green + blue) / 4;
-    redGreen[index] = (red - green) * 0.75;
-    blueYellow[index] = (blue - (red + green) / 2) * 0.75;
+    redGreen[index] = (red - green) * CHROMA_WEIGHT;
+    blueYellow[index] = (blue - (red + green) / 2) * CHROMA_WEIGHT;
   }
   return {
     luma: blurPlane({ width, height, values: luma }, DENOISE_RADIUS),

@@ -1,18 +1,16 @@
-import { blurPlane } from './blurPlane';
+import { labelComponents, selectComponents } from '@domain/geometry/components';
+import { uniteRegions } from '@domain/geometry/region';
+
 import { getQuantile } from './getQuantile';
 import { listBorderIndexes } from './listBorderIndexes';
-import { listRegions } from './listRegions';
-import { createMask } from './pixelMask';
-import type { Contrast, PixelMask, Plane } from './types';
+import { convertFlagsToRegion, measureOverlaps } from './pixelRegions';
+import type { Contrast, Foreground } from './types';
 
-/** Radius of the mean that a pixel is compared with. Larger values take shadows for edges. */
-const EDGE_RADIUS = 3;
-
-/** The weakest edge that counts, in levels above the local mean. Lower values find fainter lines. */
+/** The weakest edge that counts, in levels above the local mean. Lower finds fainter lines. */
 const MIN_EDGE_THRESHOLD = 1.5;
 
 /** The edge threshold is this multiple of the background's texture at `TEXTURE_QUANTILE`. */
-const TEXTURE_FACTOR = 2;
+const TEXTURE_FACTOR = 1.7;
 const TEXTURE_QUANTILE = 0.9;
 
 /** Distances from the image's edge at which the background's texture is sampled, in pixels. */
@@ -21,10 +19,13 @@ const TEXTURE_INSETS = [2, 5];
 /** A distinct colour below this share of the local mean is the blurred fringe of an edge. */
 const MIN_FRINGE_RATIO = 0.8;
 
-/** A region is noise unless it has this many pixels at twice the edge threshold. */
+/** A strong edge exceeds this multiple of the edge threshold. */
+const STRONG_EDGE_FACTOR = 1.8;
+
+/** A component is noise unless this many of its pixels are distinct colours or strong edges. */
 const MIN_STRONG_PIXEL_COUNT = 6;
 
-function computeEdgeThreshold({ distance, tolerance }: Contrast, localMean: Plane): number {
+function computeEdgeThreshold({ distance, localMean }: Contrast, tolerance: number): number {
   const deviations = TEXTURE_INSETS.flatMap(inset => listBorderIndexes(distance, inset))
     .filter(index => localMean.values[index] <= tolerance)
     .map(index => Math.abs(distance.values[index] - localMean.values[index]));
@@ -33,28 +34,35 @@ function computeEdgeThreshold({ distance, tolerance }: Contrast, localMean: Plan
 }
 
 /**
- * Marks the pixels that certainly belong to a subject: distinct colours, pen lines and the inner
- * side of sharp edges. A soft shadow has none of these. A grey subject's interior stays unmarked.
+ * Finds the pixels that certainly belong to a subject: distinct colours and edges. A soft shadow
+ * has neither, and nor has the interior of a grey subject.
  */
-export function detectForeground(contrast: Contrast): PixelMask {
-  const { width, height, values: distance } = contrast.distance;
-  const distinctColors = contrast.distinctColors.values;
-  const localMean = blurPlane(contrast.distance, EDGE_RADIUS);
-  const means = localMean.values;
-  const threshold = computeEdgeThreshold(contrast, localMean);
+export function detectForeground(contrast: Contrast, tolerance: number): Foreground {
+  const { width, values: distances } = contrast.distance;
+  const { isDistinct } = contrast;
+  const means = contrast.localMean.values;
+  const threshold = computeEdgeThreshold(contrast, tolerance);
+  const strongThreshold = STRONG_EDGE_FACTOR * threshold;
 
-  const values = new Uint8Array(distance.length);
-  for (let index = 0; index < values.length; index++) {
-    const isEdge = distance[index] - means[index] > threshold;
-    if (isEdge || (distinctColors[index] && distance[index] > MIN_FRINGE_RATIO * means[index])) {
-      values[index] = 1;
-    }
+  const pixelCount = distances.length;
+  const isColored = new Uint8Array(pixelCount);
+  const isEdge = new Uint8Array(pixelCount);
+  const isStrongEdge = new Uint8Array(pixelCount);
+  for (let index = 0; index < pixelCount; index++) {
+    const distance = distances[index];
+    const mean = means[index];
+    if (isDistinct[index] === 1 && distance > MIN_FRINGE_RATIO * mean) isColored[index] = 1;
+    if (distance - mean > threshold) isEdge[index] = 1;
+    if (distance - mean > strongThreshold) isStrongEdge[index] = 1;
   }
 
-  const isStrong = (index: number): boolean =>
-    distinctColors[index] === 1 || distance[index] - means[index] > 2 * threshold;
-  const regions = listRegions({ width, height, values }).filter(
-    region => region.filter(isStrong).length >= MIN_STRONG_PIXEL_COUNT
+  const [colored, edges, strongEdges] = [isColored, isEdge, isStrongEdge].map(flags =>
+    convertFlagsToRegion(flags, width)
   );
-  return createMask(contrast.distance, regions);
+  const candidates = labelComponents(uniteRegions(colored, edges), 8);
+  const strongCounts = measureOverlaps(candidates, uniteRegions(colored, strongEdges));
+  return {
+    pixels: selectComponents(candidates, label => strongCounts[label] >= MIN_STRONG_PIXEL_COUNT),
+    edges,
+  };
 }

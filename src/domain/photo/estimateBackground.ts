@@ -5,19 +5,13 @@ import {
   type ColorSurface,
   fitColorSurface,
   measureResidual,
+  measureVariation,
   readColorSample,
   renderColorSurface,
 } from './colorSurface';
 import { getQuantile } from './getQuantile';
 import { listBorderIndexes } from './listBorderIndexes';
-import type { ColorPlanes } from './types';
-
-export type Background = {
-  /** The colour that each pixel would have without the subject. */
-  planes: ColorPlanes;
-  /** The largest colour distance from `planes` that noise and texture explain. */
-  tolerance: number;
-};
+import type { Background, ColorPlanes } from './types';
 
 /** Pixels between samples along the border and across the interior. Smaller is slower. */
 const BORDER_SAMPLE_SPACING = 8;
@@ -35,8 +29,11 @@ const START_ARC_COUNT = 8;
 /** Refits on the samples that match. More of them follow stronger vignetting. */
 const REFIT_COUNT = 3;
 
+/** Favours a flat surface over one that bends to match a subject along one edge of the image. */
+const VARIATION_COST = 0.03;
+
 /** A border that differs more from its best surface, in 8-bit levels, is a busy scene. */
-const MAX_BORDER_RESIDUAL = 13;
+const MAX_BORDER_RESIDUAL = 12;
 
 /** The tolerance is this multiple of the border's residual, and at least `MIN_TOLERANCE`. */
 const TOLERANCE_FACTOR = 2.5;
@@ -68,6 +65,10 @@ function fitTrimmed(samples: ColorSample[], startSamples: ColorSample[]): Border
   return fit;
 }
 
+function getCost({ surface, residual }: BorderFit): number {
+  return residual + VARIATION_COST * measureVariation(surface);
+}
+
 function fitBorder(samples: ColorSample[]): BorderFit {
   const twoLaps = [...samples, ...samples];
   const arcs = Array.from({ length: START_ARC_COUNT }, (_, arcIndex) => {
@@ -76,7 +77,7 @@ function fitBorder(samples: ColorSample[]): BorderFit {
   });
   return [samples, ...arcs]
     .map(startSamples => fitTrimmed(samples, startSamples))
-    .reduce((best, fit) => (fit.residual < best.residual ? fit : best));
+    .reduce((best, fit) => (getCost(fit) < getCost(best) ? fit : best));
 }
 
 /**

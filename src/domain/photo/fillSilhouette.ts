@@ -1,53 +1,61 @@
-import { blurPlane } from './blurPlane';
+import { labelComponents, selectComponents } from '@domain/geometry/components';
+import {
+  getRegionArea,
+  intersectRegions,
+  type Region,
+  subtractRegion,
+  uniteRegions,
+} from '@domain/geometry/region';
+import type { Size } from '@domain/geometry/types';
+
 import { findEnclosedPixels } from './findEnclosedPixels';
-import { listRegions } from './listRegions';
-import { addRegions, countPixels } from './pixelMask';
-import type { Contrast, PixelMask, Plane } from './types';
+import { dilateRegion, erodeRegion, measureOverlaps } from './pixelRegions';
 
-/** An enclosed region shows the background when this share of it has the background's colour. */
-const MIN_BACKGROUND_SHARE = 0.6;
-
-/** Radius of the square in which the thickness of a region's rim is measured, in pixels. */
-const RIM_RADIUS = 7;
-
-/** A rim that covers less of that square is a pen line. A solid rim covers about half. */
-const MIN_RIM_COVERAGE = 0.4;
+/** An enclosed area is blank when this share of it has the background's colour. */
+const MIN_BLANK_SHARE = 0.6;
 
 /** A silhouette that is blank for more than this share is a line drawing and has no holes. */
-const MAX_BLANK_SHARE = 0.55;
+const MAX_HOLE_SHARE = 0.55;
 
-function hasBackgroundColor(region: number[], { distance, tolerance }: Contrast): boolean {
-  const matches = region.filter(index => distance.values[index] <= tolerance);
-  return matches.length >= MIN_BACKGROUND_SHARE * region.length;
+/** A rim is thick where a square of this radius fits into it. A marker line is thinner. */
+const THICK_RIM_RADIUS = 3;
+
+/** The share of a hole's rim that must be thick. */
+const MIN_THICK_RIM_SHARE = 0.65;
+
+function selectBlankAreas(enclosed: Region, backgroundColored: Region): Region {
+  const components = labelComponents(enclosed, 4);
+  const overlaps = measureOverlaps(components, backgroundColored);
+  return selectComponents(
+    components,
+    label => overlaps[label] >= MIN_BLANK_SHARE * components.areas[label]
+  );
 }
 
-function hasSolidRim(region: number[], solid: PixelMask, coverage: Plane): boolean {
-  const { width, values } = solid;
-  const rim = region.filter(
-    index =>
-      values[index - 1] || values[index + 1] || values[index - width] || values[index + width]
+function selectHoles(blank: Region, solid: Region, width: number): Region {
+  const nearRim = dilateRegion(solid, 1, width);
+  const thickCenters = erodeRegion(solid, THICK_RIM_RADIUS, width);
+  const nearThickRim = dilateRegion(thickCenters, THICK_RIM_RADIUS + 2, width);
+
+  const components = labelComponents(blank, 4);
+  const rimLengths = measureOverlaps(components, nearRim);
+  const thickRimLengths = measureOverlaps(components, intersectRegions(nearRim, nearThickRim));
+  return selectComponents(
+    components,
+    label => thickRimLengths[label] >= MIN_THICK_RIM_SHARE * rimLengths[label]
   );
-  const totalCoverage = rim.reduce((sum, index) => sum + coverage.values[index], 0);
-  return totalCoverage >= MIN_RIM_COVERAGE * rim.length;
 }
 
 /**
  * Adds to `foreground` what it encloses, except holes. A hole has the background's colour and a
- * solid rim; the paper inside a pen line and a light patch on the subject are filled.
+ * thick rim; the paper inside a pen line and a light patch on the subject are filled.
  */
-export function fillSilhouette(foreground: PixelMask, contrast: Contrast): PixelMask {
-  const enclosedRegions = listRegions(findEnclosedPixels(foreground, contrast));
-  const blankRegions = enclosedRegions.filter(region => hasBackgroundColor(region, contrast));
-  const coloredRegions = enclosedRegions.filter(region => !blankRegions.includes(region));
-  const solid = addRegions(foreground, coloredRegions);
+export function fillSilhouette(foreground: Region, backgroundColored: Region, size: Size): Region {
+  const enclosed = findEnclosedPixels(foreground, backgroundColored, size);
+  const filled = uniteRegions(foreground, enclosed);
+  const blank = selectBlankAreas(enclosed, backgroundColored);
+  if (getRegionArea(blank) > MAX_HOLE_SHARE * getRegionArea(filled)) return filled;
 
-  const blankArea = countPixels(blankRegions);
-  const solidArea = solid.values.reduce((sum, value) => sum + value, 0);
-  if (blankArea > MAX_BLANK_SHARE * (blankArea + solidArea)) return addRegions(solid, blankRegions);
-
-  const coverage = blurPlane(solid, RIM_RADIUS);
-  return addRegions(
-    solid,
-    blankRegions.filter(region => !hasSolidRim(region, solid, coverage))
-  );
+  const solid = subtractRegion(filled, blank);
+  return subtractRegion(filled, selectHoles(blank, solid, size.width));
 }

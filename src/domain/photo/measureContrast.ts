@@ -1,5 +1,6 @@
-import type { Background } from './estimateBackground';
-import type { ColorPlanes, Contrast } from './types';
+import { blurPlane } from './blurPlane';
+import { convertFlagsToRegion } from './pixelRegions';
+import type { Background, ColorPlanes, Contrast } from './types';
 
 /** A shadow or highlight changes luma by at most this share of the background's luma... */
 const MAX_SHADING_RATIO = 0.55;
@@ -7,10 +8,13 @@ const MAX_SHADING_RATIO = 0.55;
 const MAX_SHADING_LEVELS = 50;
 
 /** A shadow or highlight changes chroma by at most this many levels beyond the tolerance. */
-const MAX_SHADING_CHROMA = 16;
+const MAX_SHADING_CHROMA = 10;
 
 /** Added to both lumas before their ratio is taken. Keeps the ratio finite near black. */
 const LUMA_OFFSET = 16;
+
+/** Radius of the local mean, in pixels. Larger values take soft shadows for edges. */
+const LOCAL_MEAN_RADIUS = 3;
 
 /** Compares each pixel of `planes` with the background at the same position. */
 export function measureContrast(planes: ColorPlanes, background: Background): Contrast {
@@ -20,12 +24,14 @@ export function measureContrast(planes: ColorPlanes, background: Background): Co
   const backgroundLuma = background.planes.luma.values;
   const backgroundRedGreen = background.planes.redGreen.values;
   const backgroundBlueYellow = background.planes.blueYellow.values;
-  const squaredChromaLimit = (MAX_SHADING_CHROMA + background.tolerance) ** 2;
+  const { tolerance } = background;
+  const squaredChromaLimit = (MAX_SHADING_CHROMA + tolerance) ** 2;
   const { abs, sqrt } = Math;
 
   const pixelCount = width * height;
   const distance = new Float32Array(pixelCount);
-  const distinctColors = new Uint8Array(pixelCount);
+  const isBackgroundColored = new Uint8Array(pixelCount);
+  const isDistinct = new Uint8Array(pixelCount);
   for (let index = 0; index < pixelCount; index++) {
     const expectedLuma = backgroundLuma[index];
     const lumaChange = abs(luma[index] - expectedLuma);
@@ -38,13 +44,18 @@ export function measureContrast(planes: ColorPlanes, background: Background): Co
       redGreenChange * redGreenChange + blueYellowChange * blueYellowChange;
 
     distance[index] = sqrt(lumaChange * lumaChange + squaredChromaChange);
+    if (distance[index] <= tolerance) {
+      isBackgroundColored[index] = 1;
+      continue;
+    }
     const exceedsShading =
       lumaChange > MAX_SHADING_LEVELS && lumaChange > MAX_SHADING_RATIO * expectedLuma;
-    if (exceedsShading || squaredChromaChange > squaredChromaLimit) distinctColors[index] = 1;
+    if (exceedsShading || squaredChromaChange > squaredChromaLimit) isDistinct[index] = 1;
   }
   return {
     distance: { width, height, values: distance },
-    distinctColors: { width, height, values: distinctColors },
-    tolerance: background.tolerance,
+    localMean: blurPlane({ width, height, values: distance }, LOCAL_MEAN_RADIUS),
+    backgroundColored: convertFlagsToRegion(isBackgroundColored, width),
+    isDistinct,
   };
 }

@@ -1,36 +1,59 @@
-import { listBorderIndexes } from './listBorderIndexes';
-import { listRegions } from './listRegions';
-import { countPixels, createMask } from './pixelMask';
-import type { PixelMask } from './types';
+import { labelComponents, selectComponents } from '@domain/geometry/components';
+import { getRegionArea, intersectRegions, type Region } from '@domain/geometry/region';
+import type { Size } from '@domain/geometry/types';
 
-/** A part smaller than this share of the largest part is dust or a caption, and is dropped. */
-const MIN_PART_RATIO = 0.08;
+import { createBorderRegion, erodeRegion, measureOverlaps } from './pixelRegions';
 
-/** The smallest subject, as a share of the image's area. */
-const MIN_SUBJECT_SHARE = 0.01;
+/** A component that covers more of the image's border is the ground or a wall. */
+const MAX_BORDER_SHARE = 0.4;
+
+/** A component on the border that reaches fewer pixels inwards, on average, is a strip of table. */
+const MIN_BORDER_DEPTH = 20;
+
+/** A component smaller than this share of the largest one is dust or a caption. */
+const MIN_PART_RATIO = 0.06;
+
+/** Erosion by this radius removes pen lines, which have no room for a maze. */
+const LINE_RADIUS = 3;
+
+/** The share of the image that the subject must cover after that erosion. */
+const MIN_CORE_SHARE = 0.005;
 
 /** More parts than this are a pattern or a page of text. */
 const MAX_PART_COUNT = 26;
 
-/** The kept parts must hold this share of all candidate pixels; otherwise the image is cluttered. */
-const MIN_KEPT_SHARE = 0.7;
+/** The parts must hold this share of the foreground; otherwise the image is cluttered. */
+const MIN_FOREGROUND_SHARE = 0.7;
 
-/** A part with more of its outline on the image's edge is a table's edge or a wall. */
-const MAX_BORDER_SHARE = 0.4;
+function removeSurroundings(silhouette: Region, size: Size): Region {
+  const border = createBorderRegion(size);
+  const maxBorderLength = MAX_BORDER_SHARE * getRegionArea(border);
+  const components = labelComponents(silhouette, 8);
+  const borderLengths = measureOverlaps(components, border);
+  return selectComponents(
+    components,
+    label =>
+      borderLengths[label] <= maxBorderLength &&
+      components.areas[label] >= MIN_BORDER_DEPTH * borderLengths[label]
+  );
+}
 
-export function selectSubject(silhouette: PixelMask): PixelMask | null {
-  const border = listBorderIndexes(silhouette);
-  const isBorder = createMask(silhouette, [border]).values;
-  const candidates = listRegions(silhouette).filter(region => {
-    const contact = region.filter(index => isBorder[index]).length;
-    return contact < MAX_BORDER_SHARE * border.length && region.length > 10 * contact;
-  });
-  const largestArea = Math.max(0, ...candidates.map(region => region.length));
-  const parts = candidates.filter(region => region.length >= MIN_PART_RATIO * largestArea);
-  const area = countPixels(parts);
+/**
+ * Keeps the main parts of `silhouette`, which is `foreground` with its interior filled. Returns
+ * null when they do not make a clear subject.
+ */
+export function selectSubject(silhouette: Region, foreground: Region, size: Size): Region | null {
+  const candidates = labelComponents(removeSurroundings(silhouette, size), 8);
+  const minPartArea = MIN_PART_RATIO * candidates.areas.reduce((a, b) => Math.max(a, b), 0);
+  const partCount = candidates.areas.filter(area => area >= minPartArea).length;
+  const subject = selectComponents(candidates, label => candidates.areas[label] >= minPartArea);
+
+  const measureForeground = (region: Region): number =>
+    getRegionArea(intersectRegions(region, foreground));
   const isClear =
-    area >= MIN_SUBJECT_SHARE * silhouette.values.length &&
-    area >= MIN_KEPT_SHARE * countPixels(candidates) &&
-    parts.length <= MAX_PART_COUNT;
-  return isClear ? createMask(silhouette, parts) : null;
+    getRegionArea(erodeRegion(subject, LINE_RADIUS, size.width)) >=
+      MIN_CORE_SHARE * size.width * size.height &&
+    measureForeground(subject) >= MIN_FOREGROUND_SHARE * measureForeground(candidates.region) &&
+    partCount <= MAX_PART_COUNT;
+  return isClear ? subject : null;
 }
