@@ -1,4 +1,3 @@
-
 import { createDeviceServices } from '@services/createDeviceServices';
 import type { PlatformServices } from '@services/types';
 import { Platform } from 'react-native';

@@ -1,7 +1,6 @@
 import type { FileStore } from '@services/files/FileStore';
 import { createStore, del, entries, set } from 'idb-keyval';
 
-
 import { getMimeType } from './getMimeType';
 import { readBlobAsBase64 } from './readBlobAsBase64';
 

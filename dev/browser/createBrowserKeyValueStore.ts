@@ -1,7 +1,6 @@
 import type { KeyValueStore } from '@services/keyValueStore/KeyValueStore';
 import { createStore, del, get, keys, set } from 'idb-keyval';
 
-
 /** Uses IndexedDB, because localStorage holds only 5 MB. */
 export function createBrowserKeyValueStore(databaseName: string): KeyValueStore {
   const store = createStore(databaseName, 'items');

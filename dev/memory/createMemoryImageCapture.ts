@@ -1,4 +1,3 @@
-
 import type { Size } from '@domain/geometry/types';
 import type { ImageCapture } from '@services/imageCapture/ImageCapture';
 import { encode } from 'fast-png';

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Svg, { Circle } from 'react-native-svg';
 
-
 type CountdownRingProps = { remainingSeconds: number; totalSeconds: number };
 
 const SIZE = 132;

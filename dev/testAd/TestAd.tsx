@@ -1,4 +1,3 @@
-
 import { ActionButton } from '@components/common/ActionButton';
 import type { AdOutcome } from '@services/adGate/AdGate';
 import { layoutStyles } from '@styles/layout';
