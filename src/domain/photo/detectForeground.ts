@@ -20,7 +20,7 @@ const TEXTURE_INSETS = [2, 5];
 const MIN_FRINGE_RATIO = 0.8;
 
 /** A strong edge exceeds this multiple of the edge threshold. */
-const STRONG_EDGE_FACTOR = 1.8;
+const STRONG_EDGE_FACTOR = 2.2;
 
 /** A component is noise unless this many of its pixels are distinct colours or strong edges. */
 const MIN_STRONG_PIXEL_COUNT = 6;

@@ -9,11 +9,18 @@ import type { Size } from '@domain/geometry/types';
 
 import { createBorderRegion, dilateRegion, invertRegion, measureOverlaps } from './pixelRegions';
 
+export type Enclosure = {
+  /** The pixels with no opening to the background. */
+  sealed: Region;
+  /** `sealed`, and the pixels whose only openings are small gaps. */
+  enclosed: Region;
+};
+
 /**
  * Gaps of up to twice each radius are closed, in pixels. The smaller radii seal narrow limbs, into
  * which the larger ones do not fit.
  */
-const GAP_RADII = [0, 2, 4, 6];
+const GAP_RADII = [2, 4, 6];
 
 /** Returns the components of `region` that overlap `seeds`. */
 function selectSeeded(region: Region, seeds: Region): Region {
@@ -39,14 +46,15 @@ function findTrappedPixels(
   return selectSeeded(unreached, subtractRegion(centers, reachedCenters));
 }
 
-/** Returns the pixels that `foreground` cuts off from the background, small gaps aside. */
+/** Finds the pixels that `foreground` cuts off from the background at the image's border. */
 export function findEnclosedPixels(
   foreground: Region,
   backgroundColored: Region,
   size: Size
-): Region {
+): Enclosure {
   const seeds = intersectRegions(createBorderRegion(size), backgroundColored);
-  return GAP_RADII.map(radius => findTrappedPixels(foreground, seeds, radius, size.width)).reduce(
-    uniteRegions
-  );
+  const findTrapped = (radius: number): Region =>
+    findTrappedPixels(foreground, seeds, radius, size.width);
+  const sealed = findTrapped(0);
+  return { sealed, enclosed: GAP_RADII.map(findTrapped).reduce(uniteRegions, sealed) };
 }

@@ -23,11 +23,11 @@ const MIN_PAPER_LUMA = 110;
 const MAX_PAPER_CHROMA = 25;
 
 /** A sheet covers between these shares of the image. A larger one shows no table to leave out. */
-const MIN_SHEET_SHARE = 0.3;
+const MIN_SHEET_SHARE = 0.4;
 const MAX_SHEET_SHARE = 0.98;
 
 /** The share of a sheet that is bare paper. */
-const MIN_PAPER_SHARE = 0.65;
+const MIN_PAPER_SHARE = 0.6;
 
 /** The interquartile range of the paper's luma is at most this share of its median. */
 const MAX_LUMA_SPREAD = 0.15;

@@ -106,6 +106,7 @@ describe('a subject on a plain background', () => {
 
   it.each([
     ['one edge', createDisc(128, 215, 100)],
+    ['nearly all of one edge', createDisc(128, 230, 122)],
     ['two adjacent edges', createDisc(40, 40, 130)],
     ['two opposite edges', createRectangle(80, 0, 176, 256)],
   ])('is traced when it touches %s of the image', (_, subject) => {
@@ -158,6 +159,15 @@ describe('holes', () => {
     const handle = subtractFigure(createDisc(170, 128, 48), createDisc(170, 128, 34));
     const mug = uniteFigures(createRectangle(40, 55, 170, 200), handle);
     expect(traceScene({ background: WHITE, layers: [[mug, RED]] })).toHaveLength(2);
+  });
+
+  it('keeps the space between two legs open when the feet nearly touch', () => {
+    const space = uniteFigures(
+      createRectangle(103, 120, 153, 200),
+      createRectangle(124, 200, 132, 220)
+    );
+    const subject = subtractFigure(createRectangle(80, 60, 176, 220), space);
+    expectSilhouette({ background: WHITE, layers: [[subject, BLACK]] }, subject);
   });
 
   it('fills a light patch that differs from the background', () => {
@@ -228,6 +238,22 @@ describe('a pen drawing', () => {
       [outlineFigure(drawing, 1.5), INK],
     ];
     expectSilhouette({ background, layers, noise: 2 }, drawing);
+  });
+});
+
+describe('a sheet of paper on a table', () => {
+  it('is the subject when it is blank', () => {
+    const sheet = createRectangle(40, 22, 216, 234);
+    expectSilhouette({ background: BLACK, layers: [[sheet, PAPER]] }, sheet);
+  });
+
+  it('is not seen in a round white subject with a patch', () => {
+    const subject = createDisc(128, 128, 110);
+    const layers: Scene['layers'] = [
+      [subject, WHITE],
+      [createDisc(128, 128, 30), RED],
+    ];
+    expectSilhouette({ background: BLACK, layers }, subject);
   });
 });
 
