@@ -8,6 +8,8 @@ import { MazeHeaderButtons } from '@components/editor/maze/MazeHeaderButtons';
 import { MazeStep } from '@components/editor/maze/MazeStep';
 import { DrawingHistoryButtons } from '@components/editor/shape/DrawingHistoryButtons';
 import { ShapeStep } from '@components/editor/shape/ShapeStep';
+import { RenameDialog } from '@components/library/RenameDialog';
+import { SaveFailureBanner } from '@components/library/SaveFailureBanner';
 import { useEditorSession } from '@hooks/editor/useEditorSession';
 import { useProject } from '@hooks/useProject';
 import type { ScreenProps } from '@navigation/types';
@@ -22,6 +24,7 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
   const project = useProject(projectId);
   const [firstStep] = useState<Step>(() => (selectHasMaze(project) ? 'maze' : 'shape'));
   const [step, setStep] = useState(firstStep);
+  const [isRenaming, setIsRenaming] = useState(false);
   useEditorSession(project);
 
   // Back returns to the step that the Editor opened on before it leaves the Editor.
@@ -33,6 +36,10 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
       <ScreenHeader
         title={project.name}
         subtitle={t(`editor.steps.${step}`)}
+        titleAction={{
+          label: t('editor.rename', { name: project.name }),
+          onPress: () => setIsRenaming(true),
+        }}
         onBack={navigation.goBack}
       >
         {step === 'shape' ? (
@@ -41,6 +48,7 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
           <MazeHeaderButtons projectId={projectId} onEditShape={() => setStep('shape')} />
         )}
       </ScreenHeader>
+      <SaveFailureBanner />
       {step === 'shape' ? (
         <ShapeStep project={project} onNext={() => setStep('maze')} />
       ) : (
@@ -50,6 +58,7 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
           onExport={() => navigation.navigate('Export', { projectId })}
         />
       )}
+      {isRenaming && <RenameDialog project={project} onClose={() => setIsRenaming(false)} />}
     </View>
   );
 }

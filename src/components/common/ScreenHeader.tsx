@@ -2,17 +2,19 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Text, TouchableRipple } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '@styles/theme';
-import { MAX_CONTROL_FONT_SCALE, sizes, spacing } from '@styles/tokens';
+import { MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from '@styles/tokens';
 
 import { GlyphButton } from './GlyphButton';
 
 type ScreenHeaderProps = {
   title: string;
   subtitle?: string;
+  /** Makes the title a button. */
+  titleAction?: { label: string; onPress: () => void };
   onBack: () => void;
   /** Buttons at the end of the bar, in the `onHeader` colour. */
   children?: ReactNode;
@@ -21,6 +23,7 @@ type ScreenHeaderProps = {
 export function ScreenHeader({
   title,
   subtitle,
+  titleAction,
   onBack,
   children,
 }: ScreenHeaderProps): ReactElement {
@@ -31,6 +34,18 @@ export function ScreenHeader({
     maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
     style: { color: colors.onHeader },
   };
+  const titles = (
+    <View>
+      <Text role="heading" variant="titleLarge" {...textProps}>
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text variant="bodySmall" {...textProps}>
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={{ backgroundColor: colors.header }}>
@@ -42,16 +57,19 @@ export function ScreenHeader({
           color={colors.onHeader}
           onPress={onBack}
         />
-        <View style={styles.titles}>
-          <Text role="heading" variant="titleLarge" {...textProps}>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text variant="bodySmall" {...textProps}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
+        {titleAction ? (
+          <TouchableRipple
+            role="button"
+            aria-label={titleAction.label}
+            borderless
+            onPress={titleAction.onPress}
+            style={styles.titleArea}
+          >
+            {titles}
+          </TouchableRipple>
+        ) : (
+          <View style={styles.titleArea}>{titles}</View>
+        )}
         {children}
       </View>
     </SafeAreaView>
@@ -65,5 +83,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  titles: { flex: 1, marginHorizontal: spacing.sm },
+  titleArea: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingStart: spacing.sm,
+    borderRadius: radii.panel,
+  },
 });

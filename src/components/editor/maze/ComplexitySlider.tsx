@@ -5,6 +5,7 @@ import { getPaperSize } from '@config/paper';
 import type { Project } from '@domain/project/types';
 import { useServices } from '@hooks/useServices';
 import { useAppSelector } from '@hooks/useStore';
+import { measurePassageWidth } from '@rendering/page/measurePassageWidth';
 import {
   selectCellLayout,
   selectCellSizeRange,
@@ -32,7 +33,8 @@ export function ComplexitySlider({
   const layout = selectCellLayout(previewedProject);
   const settings = selectMazeSettings(previewedProject);
   const { min, max } = selectCellSizeRange(previewedProject) ?? { min: cellSize, max: cellSize };
-  const passageWidth = getPaperSize(paper, deviceInfo.regionCode).widthMm / settings.cellSize;
+  const paperSize = getPaperSize(paper, deviceInfo.regionCode);
+  const passageWidth = measurePassageWidth(layout, settings, paperSize);
 
   // Complexity grows to the right, where cells are smaller.
   return (

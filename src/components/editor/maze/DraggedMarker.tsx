@@ -24,7 +24,7 @@ export function DraggedMarker({ viewport, kind, position }: DraggedMarkerProps):
   });
 
   return (
-    <Animated.View style={[styles.marker, positionStyle]}>
+    <Animated.View testID="dragged-marker" style={[styles.marker, positionStyle]}>
       <Svg width={SIZE} height={SIZE} viewBox="-2 -2 4 4">
         <SvgPaths paths={drawMarker(kind, { x: 0, y: 0 }, RING_DIAMETER)} />
       </Svg>
