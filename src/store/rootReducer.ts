@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
+import { autosaveSlice } from './slices/autosaveSlice';
 import { editorHistorySlice } from './slices/editorHistorySlice';
 import { entitlementSlice } from './slices/entitlementSlice';
 import { exportLedgerSlice } from './slices/exportLedgerSlice';
@@ -8,6 +9,7 @@ import { preferencesSlice } from './slices/preferencesSlice';
 import { projectsSlice } from './slices/projectsSlice';
 
 export const rootReducer = combineSlices(
+  autosaveSlice,
   editorHistorySlice,
   entitlementSlice,
   exportLedgerSlice,

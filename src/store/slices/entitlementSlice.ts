@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Entitlement } from '@domain/export/records';
+import { appRecordsRestored } from '@store/appRecordsRestored';
 
 const initialState: Entitlement = { adsRemoved: false, transactionId: null, verifiedAt: null };
 
@@ -10,6 +11,8 @@ export const entitlementSlice = createSlice({
   reducers: {
     entitlementVerified: (_state, action: PayloadAction<Entitlement>) => action.payload,
   },
+  extraReducers: builder =>
+    builder.addCase(appRecordsRestored, (state, action) => action.payload.entitlement ?? state),
   selectors: {
     selectAdsRemoved: state => state.adsRemoved,
   },

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { createPreferences } from '@domain/preferences/createPreferences';
 import type { Preferences } from '@domain/preferences/types';
+import { appRecordsRestored } from '@store/appRecordsRestored';
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -12,6 +13,8 @@ export const preferencesSlice = createSlice({
       ...action.payload,
     }),
   },
+  extraReducers: builder =>
+    builder.addCase(appRecordsRestored, (state, action) => action.payload.preferences ?? state),
   selectors: {
     selectPreferences: state => state,
   },
