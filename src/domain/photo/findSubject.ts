@@ -3,7 +3,7 @@ import { getRegionArea, intersectRegions, type Region } from '@domain/geometry/r
 import { convertToColorPlanes } from './convertToColorPlanes';
 import { fillSilhouette } from './fillSilhouette';
 import { findSheet } from './findSheet';
-import { invertRegion } from './pixelRegions';
+import { fillRows, invertRegion } from './pixelRegions';
 import { segmentByColor } from './segmentByColor';
 import { segmentInsideFrame } from './segmentInsideFrame';
 import { selectSubject } from './selectSubject';
@@ -11,7 +11,7 @@ import { isFramedPicture, readOpaquePixels } from './transparency';
 import type { RgbaImage } from './types';
 
 /** A subject that covers more than this share of a sheet of paper is that sheet. */
-const MAX_SHEET_COVERAGE = 0.6;
+const MAX_SHEET_COVERAGE = 0.9;
 
 function findInTransparentImage(image: RgbaImage, opaquePixels: Region): Region | null {
   if (isFramedPicture(opaquePixels, image.width)) {
@@ -23,7 +23,8 @@ function findInTransparentImage(image: RgbaImage, opaquePixels: Region): Region 
 
 function coversSheet(subject: Region, sheet: Region): boolean {
   return (
-    getRegionArea(intersectRegions(subject, sheet)) > MAX_SHEET_COVERAGE * getRegionArea(sheet)
+    getRegionArea(intersectRegions(fillRows(subject), sheet)) >
+    MAX_SHEET_COVERAGE * getRegionArea(sheet)
   );
 }
 
