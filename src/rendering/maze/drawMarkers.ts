@@ -16,9 +16,16 @@ const STAR_EDGE_WIDTH = 0.06;
 
 // Shares of the ring's diameter.
 const RING_WIDTH = 0.07;
+const RING_CASING_WIDTH = 0.13;
 const RING_DASH_LENGTH = Math.PI / 20;
 
 const RING_FILL_OPACITY = 0.16;
+const RING_CASING_OPACITY = 0.6;
+
+/** In cells. A narrower ring would run along the walls of the marker's own cell. */
+const MIN_RING_DIAMETER = 1.5;
+/** In cells. In a wider ring the symbol is too small to read, so dashes tell the goal's ring apart. */
+const MAX_SOLID_RING_DIAMETER = 4;
 
 /** Returns the start disc or the goal star, filling a square of side `size`. */
 export function drawMarkerSymbol(kind: MarkerKind, center: Point, size: number): SvgPath[] {
@@ -33,23 +40,26 @@ export function drawMarkerSymbol(kind: MarkerKind, center: Point, size: number):
   ];
 }
 
-/** The ring is translucent, so passages show through it. The goal's is dashed, for greyscale. */
+/** The ring is translucent, so passages show through it. */
 function drawMarkerRing(kind: MarkerKind, center: Point, diameter: number): SvgPath[] {
   const d = buildCircleData(center, diameter / 2);
-  const width = RING_WIDTH * diameter;
-  const casing = { ...strokePath(d, mazeColors.casing, 1.8 * width), strokeOpacity: 0.6 };
-  const tint = { fill: mazeColors[kind], fillOpacity: RING_FILL_OPACITY };
-  if (kind === 'start') return [casing, { ...strokePath(d, mazeColors.start, width), ...tint }];
-
-  const dashLength = RING_DASH_LENGTH * diameter;
-  const strokeDasharray = `${dashLength} ${dashLength}`;
-  return [casing, { ...strokePath(d, mazeColors.goalEdge, width), ...tint, strokeDasharray }];
+  const casing = strokePath(d, mazeColors.casing, RING_CASING_WIDTH * diameter);
+  const color = kind === 'start' ? mazeColors.start : mazeColors.goalEdge;
+  const ring = strokePath(d, color, RING_WIDTH * diameter);
+  if (kind === 'goal' && diameter > MAX_SOLID_RING_DIAMETER) {
+    ring.strokeDasharray = `${RING_DASH_LENGTH * diameter} ${RING_DASH_LENGTH * diameter}`;
+  }
+  return [
+    { ...casing, strokeOpacity: RING_CASING_OPACITY },
+    { ...ring, fill: mazeColors[kind], fillOpacity: RING_FILL_OPACITY },
+  ];
 }
 
 /** Returns one marker in cell units. A cell as wide as `ringDiameter` needs no ring to be found. */
 export function drawMarker(kind: MarkerKind, center: Point, ringDiameter: number): SvgPath[] {
-  const ring = ringDiameter > 1 ? drawMarkerRing(kind, center, Math.max(ringDiameter, 1.5)) : [];
-  return [...ring, ...drawMarkerSymbol(kind, center, 1)];
+  const symbol = drawMarkerSymbol(kind, center, 1);
+  if (ringDiameter <= 1) return symbol;
+  return [...drawMarkerRing(kind, center, Math.max(ringDiameter, MIN_RING_DIAMETER)), ...symbol];
 }
 
 /** Returns both markers. `ringDiameter` is in cell units: 24 pt on screen, 4 mm on paper. */

@@ -8,7 +8,7 @@ import type { Point } from '@domain/geometry/types';
 import type { Project } from '@domain/project/types';
 import type { Viewport } from '@hooks/viewport/useViewport';
 import { buildShapePaths } from '@rendering/shape/buildShapePaths';
-import { strokePath } from '@rendering/svg/SvgPath';
+import { strokePath, type SvgPath } from '@rendering/svg/SvgPath';
 import {
   selectCellLayout,
   selectCellSize,
@@ -22,11 +22,18 @@ import { AreaOverlay } from './AreaOverlay';
 // In canvas units.
 const GRID_SPACING = 50;
 const GRID_DOT_WIDTH = 5;
+const TINT_EDGE_WIDTH = 3;
 // In points.
 const OPEN_END_WIDTH = 10;
 const OPEN_END_HALO_WIDTH = 26;
 
 const TINT_OPACITY = 0.3;
+
+/** The edge outlines brush strokes, whose tint alone is faint over a photo. */
+function tintPath(d: string, color: string): SvgPath {
+  const edge = strokePath(d, color, TINT_EDGE_WIDTH);
+  return { ...edge, fill: color, fillOpacity: TINT_OPACITY, fillRule: 'evenodd' };
+}
 
 /** A round cap turns each zero-length segment into a dot. */
 function buildDotData(points: Point[]): string {
@@ -52,14 +59,13 @@ export const DrawingLayer = memo(function DrawingLayer({
   const cellSize = selectCellSize(project);
   const paths = useMemo(() => buildShapePaths(fill, layout, cellSize), [fill, layout, cellSize]);
   const openEndData = selectShapeHint(project).kind === 'open' ? buildDotData(fill.openEnds) : '';
-  const tint = { fillOpacity: TINT_OPACITY, fillRule: 'evenodd' } as const;
 
   return (
     <ViewportSvg viewport={viewport}>
       {hasGrid && <Path {...strokePath(GRID_DATA, canvasColors.gridDot, GRID_DOT_WIDTH)} />}
-      <Path testID="kept-tint" d={paths.keptPath} fill={canvasColors.keptTint} {...tint} />
-      <Path testID="dropped-tint" d={paths.droppedPath} fill={canvasColors.droppedTint} {...tint} />
-      <Path d={paths.corridorPath} fill={canvasColors.keptTint} {...tint} />
+      <Path {...tintPath(paths.corridorPath, canvasColors.keptTint)} stroke="none" />
+      <Path {...tintPath(paths.keptPath, canvasColors.keptTint)} />
+      <Path {...tintPath(paths.droppedPath, canvasColors.droppedTint)} />
       <Path testID="pen-lines" {...strokePath(paths.linePath, canvasColors.line, PEN_WIDTH)} />
       <Path
         {...strokePath(paths.joinPath, canvasColors.line, PEN_WIDTH * 0.75)}
