@@ -1,26 +1,58 @@
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import { Text } from 'react-native-paper';
+import { useCallback, type ReactElement } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { ActionButton } from '@components/common/ActionButton';
-import { StartButtons } from '@components/library/StartButtons';
+import { LibraryContent } from '@components/library/LibraryContent';
+import { LibraryDrawer } from '@components/library/LibraryDrawer';
+import { LibraryHeader } from '@components/library/LibraryHeader';
+import { NewMazeSheet } from '@components/library/NewMazeSheet';
+import { ProjectActions } from '@components/library/ProjectActions';
+import { SaveFailureBanner } from '@components/library/SaveFailureBanner';
+import { useLibraryOverlay } from '@hooks/library/useLibraryOverlay';
 import { useProjectCreation } from '@hooks/library/useProjectCreation';
-import { useAppSelector } from '@hooks/useStore';
 import type { ScreenProps } from '@navigation/types';
-import { selectLibraryProjects } from '@store/selectors/librarySelectors';
+import { layoutStyles } from '@styles/layout';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
-  const openProject = (projectId: string): void => navigation.navigate('Editor', { projectId });
+  const overlay = useLibraryOverlay();
+  const closeOverlay = overlay.close;
+
+  const openProject = useCallback(
+    (projectId: string) => {
+      // An import can finish after the user has opened another screen.
+      if (!navigation.isFocused()) return;
+      closeOverlay();
+      navigation.navigate('Editor', { projectId });
+    },
+    [closeOverlay, navigation]
+  );
   const creation = useProjectCreation(openProject);
-  const projects = useAppSelector(selectLibraryProjects);
+
+  const openSettings = (): void => {
+    closeOverlay();
+    navigation.navigate('Settings');
+  };
 
   return (
-    <ScrollView>
-      <Text>Mazelet</Text>
-      {projects.map(({ id, name }) => (
-        <ActionButton key={id} label={name} onPress={() => openProject(id)} />
-      ))}
-      <StartButtons creation={creation} />
-    </ScrollView>
+    <SafeAreaView
+      // Overlays render in a Portal. TalkBack would otherwise also reach the cards behind them.
+      aria-hidden={overlay.kind !== null}
+      edges={['top', 'left', 'right']}
+      style={layoutStyles.fill}
+    >
+      <LibraryHeader onOpenDrawer={() => overlay.open('drawer')} />
+      <SaveFailureBanner />
+      <LibraryContent creation={creation} overlay={overlay} onOpenProject={openProject} />
+      <LibraryDrawer
+        isVisible={overlay.kind === 'drawer'}
+        onDismiss={closeOverlay}
+        onOpenSettings={openSettings}
+      />
+      <NewMazeSheet
+        isVisible={overlay.kind === 'newMaze'}
+        creation={creation}
+        onDismiss={closeOverlay}
+      />
+      <ProjectActions overlay={overlay} />
+    </SafeAreaView>
   );
 }

@@ -8,7 +8,7 @@ import { projectSchema } from './schemas';
 
 const KEY_PREFIX = 'project:';
 
-export type UnreadableProject = { id: string; isNewerVersion: boolean };
+export type UnreadableProject = { id: string; reason: 'damaged' | 'newer' };
 
 export type StoredProjects = { projects: Project[]; unreadableProjects: UnreadableProject[] };
 
@@ -35,8 +35,9 @@ export function createProjectRepository(keyValueStore: KeyValueStore): ProjectRe
       const stored: StoredProjects = { projects: [], unreadableProjects: [] };
       results.forEach((result, index) => {
         const id = keys[index].slice(KEY_PREFIX.length);
+        const reason = result.status === 'newer' ? 'newer' : 'damaged';
         if (result.status === 'valid' && result.value.id === id) stored.projects.push(result.value);
-        else stored.unreadableProjects.push({ id, isNewerVersion: result.status === 'newer' });
+        else stored.unreadableProjects.push({ id, reason });
       });
       return stored;
     },

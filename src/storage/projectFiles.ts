@@ -22,9 +22,11 @@ export function createThumbnailName(project: Project): string {
   return `${buildThumbnailPrefix(project)}${createUuid()}.svg`;
 }
 
-/** Tests whether `thumbnailUri` was written after the project's last edit. */
-export function isThumbnailCurrent(project: Project): boolean {
-  return project.thumbnailUri.startsWith(buildThumbnailPrefix(project));
+/** Tests whether the project has strokes, and a thumbnail that is missing or predates an edit. */
+export function needsThumbnail(files: FileStore, project: Project): boolean {
+  if (project.strokes.length === 0) return false;
+  const isCurrent = project.thumbnailUri.startsWith(buildThumbnailPrefix(project));
+  return !isCurrent || files.getUri(project.thumbnailUri) === null;
 }
 
 export function listReferencedNames({ photoUri, thumbnailUri }: Project): string[] {

@@ -1,4 +1,5 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import createLimiter from 'p-limit';
 
 import { createPreferences } from '@domain/preferences/createPreferences';
 import type { Services } from '@services/types';
@@ -15,6 +16,7 @@ export function createAppStore(services: Services): AppStore {
     services,
     projectRepository: createProjectRepository(services.keyValueStore),
     appRecordRepository: createAppRecordRepository(services.keyValueStore),
+    enqueueThumbnail: createLimiter(1),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({ extra });
   startAutosave(listeners.startListening);

@@ -5,6 +5,7 @@ import type {
   ThunkDispatch,
   UnknownAction,
 } from '@reduxjs/toolkit';
+import type { Limit } from 'p-limit';
 
 import type { Services } from '@services/types';
 import type { AppRecordRepository } from '@storage/createAppRecordRepository';
@@ -17,6 +18,7 @@ export type ThunkExtra = {
   services: Services;
   projectRepository: ProjectRepository;
   appRecordRepository: AppRecordRepository;
+  enqueueThumbnail: Limit;
 };
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;

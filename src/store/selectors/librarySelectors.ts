@@ -1,8 +1,16 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 
 import type { Project } from '@domain/project/types';
+import type { UnreadableProject } from '@storage/createProjectRepository';
 import { selectDrafts } from '@store/slices/autosaveSlice';
+import { selectUnreadableProjects } from '@store/slices/projectsSlice';
 import type { RootState } from '@store/types';
+
+export type LibraryItem = Project | UnreadableProject;
+
+export function isReadableProject(item: LibraryItem): item is Project {
+  return 'name' in item;
+}
 
 const createLibrarySelector = createSelectorCreator(lruMemoize).withTypes<RootState>();
 
@@ -19,6 +27,11 @@ export const selectLibraryProjects = createLibrarySelector(
     Object.values(projects)
       .filter(({ id }) => !drafts[id])
       .sort(compareNewestFirst)
+);
+
+export const selectLibraryItems = createLibrarySelector(
+  [selectLibraryProjects, selectUnreadableProjects],
+  (projects, unreadableProjects): LibraryItem[] => [...projects, ...unreadableProjects]
 );
 
 export function selectProjectNames(state: RootState): string[] {
