@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createMemoryServices, type MemoryServices } from '@dev/memory/createMemoryServices';
 import type { Project } from '@domain/project/types';
@@ -31,5 +31,6 @@ export async function renderEditor(project: Project, services?: MemoryServices) 
 }
 
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }

@@ -1,14 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { traceOutline } from '@domain/photo/traceOutline';
+import { TRACE_IMAGE_SIZE, traceOutline } from '@domain/photo/traceOutline';
 import type { Project } from '@domain/project/types';
 import { useServices } from '@hooks/useServices';
 import { useAppDispatch } from '@hooks/useStore';
 import { noticeShown } from '@store/slices/noticeSlice';
 import { replaceDrawing } from '@store/thunks/drawingThunks';
-
-/** Longer side of the copy that is analysed, in pixels. */
-const TRACE_IMAGE_SIZE = 256;
 
 export type OutlineTracing = {
   status: 'idle' | 'confirming' | 'tracing';
