@@ -7,6 +7,7 @@ export type Transform = { scale: number; x: number; y: number };
 export type Camera = Transform;
 
 export type CameraLimits = {
+  /** The part of the viewport, from its top left corner, that no control covers. */
   viewportSize: Size;
   /** The content's rectangle in the viewport, before the camera applies. */
   fittedContent: Rect;
@@ -83,4 +84,29 @@ export function aimCamera(
     x: clampOffset(x, scale, viewportSize.width, content.x, content.w),
     y: clampOffset(y, scale, viewportSize.height, content.y, content.h),
   };
+}
+
+/** Returns the camera within `limits` that pans least to show `fittedPoint` `margin` from the edges. */
+export function panToReveal(
+  camera: Camera,
+  fittedPoint: Point,
+  margin: number,
+  limits: CameraLimits
+): Camera {
+  'worklet';
+  const { width, height } = limits.viewportSize;
+  const { x, y } = applyTransform(camera, fittedPoint);
+  const marginX = Math.min(margin, width / 2);
+  const marginY = Math.min(margin, height / 2);
+  const screenPoint = {
+    x: clamp(x, marginX, width - marginX),
+    y: clamp(y, marginY, height - marginY),
+  };
+  return aimCamera(fittedPoint, screenPoint, camera.scale, limits);
+}
+
+/** Tells whether two cameras show the same view, to within rounding. */
+export function isSameView(a: Camera, b: Camera): boolean {
+  'worklet';
+  return a.scale === b.scale && Math.abs(a.x - b.x) < 0.5 && Math.abs(a.y - b.y) < 0.5;
 }

@@ -11,7 +11,7 @@ import { useViewport, type Viewport } from './useViewport';
 const MAX_CELL_WIDTH = 64;
 
 /** Returns a viewport fitted to the maze's bounding box. Its content units are cells. */
-export function useMazeViewport(maze: MazeResult, size: Size): Viewport {
+export function useMazeViewport(maze: MazeResult, size: Size, bottomInset = 0): Viewport {
   const content = useMemo(() => getMaskBounds(maze), [maze]);
-  return useViewport({ size, content, padding: spacing.lg, maxScale: MAX_CELL_WIDTH });
+  return useViewport({ size, content, padding: spacing.lg, maxScale: MAX_CELL_WIDTH, bottomInset });
 }

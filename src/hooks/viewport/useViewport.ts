@@ -1,11 +1,12 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import {
+  Easing,
   useAnimatedReaction,
   useSharedValue,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import type { Point, Rect, Size } from '@domain/geometry/types';
 import {
@@ -13,6 +14,8 @@ import {
   applyTransform,
   fitContent,
   FITTED_CAMERA,
+  isSameView,
+  panToReveal,
   transformRect,
   type Camera,
   type CameraLimits,
@@ -29,6 +32,8 @@ type ViewportOptions = {
   padding: number;
   /** The zoom limit, in points per content unit. */
   maxScale: number;
+  /** Height of the controls that float over the bottom edge. Content can always clear them. */
+  bottomInset?: number;
 };
 
 /**
@@ -48,41 +53,75 @@ export type Viewport = {
   renderCamera: (camera: Camera) => void;
   /** Animates to show `point`, in content units, in the centre at `scale` points per unit. */
   centerOn: (point: Point, scale: number) => void;
+  /** Pans, if needed, until `point`, in content units, is `margin` points inside the clear area. */
+  reveal: (point: Point, margin: number) => void;
   fitToScreen: () => void;
 };
 
-export function useViewport({ size, content, padding, maxScale }: ViewportOptions): Viewport {
+// Starts at full speed, so a camera that is given a new target on every frame keeps up.
+const CAMERA_TIMING = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
+
+export function useViewport({
+  size,
+  content,
+  padding,
+  maxScale,
+  bottomInset = 0,
+}: ViewportOptions): Viewport {
   const camera = useSharedValue(FITTED_CAMERA);
   const [renderedCamera, renderCamera] = useState(FITTED_CAMERA);
 
-  const fit = useMemo(() => fitContent(content, size, padding), [content, size, padding]);
-  const limits = useMemo(
-    () => ({
-      viewportSize: size,
-      fittedContent: transformRect(fit, content),
-      maxZoom: Math.max(maxScale / fit.scale, 1),
-    }),
-    [content, fit, maxScale, size]
-  );
+  const { fit, limits } = useMemo(() => {
+    const viewportSize = { width: size.width, height: size.height - bottomInset };
+    const fit = fitContent(content, viewportSize, padding);
+    const maxZoom = Math.max(maxScale / fit.scale, 1);
+    return { fit, limits: { viewportSize, fittedContent: transformRect(fit, content), maxZoom } };
+  }, [bottomInset, content, maxScale, padding, size]);
 
+  // Requests one render for each rendered camera that the view leaves, and waits for it.
+  const renderedCameraKey = JSON.stringify(renderedCamera);
   useAnimatedReaction(
-    () => isViewportCovered(renderedCamera, camera.get(), size),
-    (isCovered, wasCovered) => {
-      if (!isCovered && wasCovered !== false) scheduleOnRN(renderCamera, camera.get());
+    () => (isViewportCovered(renderedCamera, camera.get(), size) ? null : renderedCameraKey),
+    (staleKey, previousKey) => {
+      if (staleKey !== null && staleKey !== previousKey) scheduleOnRN(renderCamera, camera.get());
     },
-    [renderedCamera, size]
+    [renderedCamera, renderedCameraKey, size]
   );
 
-  const animateCamera = useCallback(
-    (target: Camera) => {
+  const commands = useMemo((): Pick<Viewport, 'centerOn' | 'reveal' | 'fitToScreen'> => {
+    // A pan leaves the layers sharp, so they are drawn again only when the view leaves them.
+    const renderZoom = (target: Camera): void =>
+      renderCamera(rendered => (rendered.scale === target.scale ? rendered : target));
+
+    const animateCamera = (target: Camera): void => {
+      'worklet';
       camera.set(
-        withTiming(target, { duration: MOTION_DURATION_MS }, isFinished => {
-          if (isFinished) scheduleOnRN(renderCamera, target);
+        withTiming(target, CAMERA_TIMING, isFinished => {
+          if (isFinished) scheduleOnRN(renderZoom, target);
         })
       );
-    },
-    [camera]
-  );
+    };
+
+    const revealFittedPoint = (fittedPoint: Point, margin: number): void => {
+      'worklet';
+      const target = panToReveal(camera.get(), fittedPoint, margin, limits);
+      if (!isSameView(target, camera.get())) animateCamera(target);
+    };
+
+    return {
+      centerOn: (point, scale) => {
+        const center = { x: limits.viewportSize.width / 2, y: limits.viewportSize.height / 2 };
+        animateCamera(aimCamera(applyTransform(fit, point), center, scale / fit.scale, limits));
+      },
+      reveal: (point, margin) =>
+        scheduleOnUI(revealFittedPoint, applyTransform(fit, point), margin),
+      fitToScreen: () => {
+        // The fitted picture covers every frame of the animation.
+        renderCamera(FITTED_CAMERA);
+        animateCamera(FITTED_CAMERA);
+      },
+    };
+  }, [camera, fit, limits]);
 
   return useMemo(
     () => ({
@@ -94,12 +133,8 @@ export function useViewport({ size, content, padding, maxScale }: ViewportOption
       scale: fit.scale * renderedCamera.scale,
       isZoomed: renderedCamera.scale > 1,
       renderCamera,
-      centerOn: (point, scale) => {
-        const center = { x: size.width / 2, y: size.height / 2 };
-        animateCamera(aimCamera(applyTransform(fit, point), center, scale / fit.scale, limits));
-      },
-      fitToScreen: () => animateCamera(FITTED_CAMERA),
+      ...commands,
     }),
-    [animateCamera, camera, fit, limits, renderedCamera, size]
+    [camera, commands, fit, limits, renderedCamera, size]
   );
 }

@@ -5,17 +5,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Point } from '@domain/geometry/types';
 import { aimCamera, invertTransform } from '@domain/viewport/camera';
+import type { PointerSample } from '@domain/viewport/pointerInput';
 
 import type { Viewport } from './useViewport';
-
-export type PointerSample = {
-  /** In content units. */
-  point: Point;
-  /** In points, from the viewport's top left corner. */
-  screenPoint: Point;
-  /** Points per content unit. */
-  scale: number;
-};
 
 /** Worklets for a one-finger gesture. Each accepted `onStart` is followed by `onEnd` or `onCancel`. */
 export type PointerHandlers = {
@@ -31,7 +23,7 @@ type GestureState =
   | { kind: 'pointer'; touchId: number; origin: Point; isLocked: boolean }
   | { kind: 'camera'; anchor: Point; zoom: number; spread: number };
 
-/** After this travel, in points, a further contact is a resting palm and does not start a pinch. */
+/** After this travel, in points, a further contact is a resting palm, ignored until it lifts. */
 const POINTER_LOCK_DISTANCE = 40;
 
 /** Returns the midpoint of the first two touches and their distance; one touch has a spread of 1. */
@@ -54,12 +46,18 @@ export function useViewportGesture(
   handlers: PointerHandlers
 ): PanGesture {
   const state = useSharedValue<GestureState>({ kind: 'idle' });
+  const palmIds = useSharedValue<number[]>([]);
 
   return useMemo(() => {
     const createSample = ({ x, y }: TouchData): PointerSample => {
       'worklet';
       const point = invertTransform(fit, invertTransform(camera.get(), { x, y }));
       return { point, screenPoint: { x, y }, scale: fit.scale * camera.get().scale };
+    };
+
+    const listFingers = (touches: TouchData[]): TouchData[] => {
+      'worklet';
+      return touches.filter(({ id }) => !palmIds.get().includes(id));
     };
 
     const anchorCamera = (touches: TouchData[]): void => {
@@ -79,25 +77,32 @@ export function useViewportGesture(
     return Gesture.Pan()
       .withTestId('viewport')
       .minDistance(0)
-      .onTouchesDown(({ allTouches }) => {
+      .onTouchesDown(({ allTouches, changedTouches }) => {
         'worklet';
         const current = state.get();
-        if (current.kind === 'pointer' && current.isLocked) return;
+        const newIds = changedTouches.map(({ id }) => id);
+        if (current.kind === 'pointer' && current.isLocked) {
+          palmIds.set([...palmIds.get(), ...newIds]);
+          return;
+        }
+        // The platform reuses the id of a palm that has lifted.
+        palmIds.set(palmIds.get().filter(id => !newIds.includes(id)));
         if (current.kind === 'pointer') handlers.onCancel();
 
-        const touch = allTouches[0];
-        if (allTouches.length === 1 && handlers.onStart(createSample(touch))) {
+        const fingers = listFingers(allTouches);
+        const touch = fingers[0];
+        if (fingers.length === 1 && handlers.onStart(createSample(touch))) {
           const origin = { x: touch.x, y: touch.y };
           state.set({ kind: 'pointer', touchId: touch.id, origin, isLocked: false });
         } else {
-          anchorCamera(allTouches);
+          anchorCamera(fingers);
         }
       })
       .onTouchesMove(({ allTouches, changedTouches }) => {
         'worklet';
         const current = state.get();
         if (current.kind === 'camera') {
-          const { center, spread } = measureTouches(allTouches);
+          const { center, spread } = measureTouches(listFingers(allTouches));
           const zoom = (current.zoom * spread) / current.spread;
           camera.set(aimCamera(current.anchor, center, zoom, limits));
         }
@@ -121,10 +126,16 @@ export function useViewportGesture(
         }
         if (current.kind !== 'camera') return;
 
-        const remainingTouches = allTouches.filter(({ id }) => !liftedIds.includes(id));
+        const remainingTouches = listFingers(allTouches).filter(
+          ({ id }) => !liftedIds.includes(id)
+        );
         if (remainingTouches.length > 0) anchorCamera(remainingTouches);
         else interruptGesture();
       })
-      .onTouchesCancelled(interruptGesture);
-  }, [camera, fit, handlers, limits, renderCamera, state]);
+      .onTouchesCancelled(({ changedTouches }) => {
+        'worklet';
+        const isPalmOnly = changedTouches.length > 0 && listFingers(changedTouches).length === 0;
+        if (!isPalmOnly) interruptGesture();
+      });
+  }, [camera, fit, handlers, limits, palmIds, renderCamera, state]);
 }

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { Glyph, type GlyphName } from '@components/common/Glyph';
+import { useAppTheme } from '@styles/theme';
+import { radii, shadows, sizes } from '@styles/tokens';
+
+type FloatingButtonProps = {
+  icon: GlyphName;
+  /** Read by screen readers. */
+  label: string;
+  onPress: () => void;
+  /** Makes the button a switch. */
+  isChecked?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** An icon button over the maze. It stays opaque when disabled, so walls never show through it. */
+export function FloatingButton({
+  icon,
+  label,
+  onPress,
+  isChecked,
+  disabled = false,
+  style,
+}: FloatingButtonProps): ReactElement {
+  const { colors } = useAppTheme();
+  const backgroundColor = isChecked ? colors.primary : colors.surface;
+  const enabledColor = isChecked ? colors.onPrimary : colors.primary;
+
+  return (
+    <TouchableRipple
+      role={isChecked === undefined ? 'button' : 'switch'}
+      aria-label={label}
+      aria-checked={isChecked}
+      borderless
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor }, style]}
+    >
+      <Glyph name={icon} color={disabled ? colors.outlineVariant : enabledColor} />
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.button,
+    height: sizes.button,
+    borderRadius: radii.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+    boxShadow: shadows.floating,
+  },
+});

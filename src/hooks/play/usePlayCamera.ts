@@ -1,0 +1,67 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { getPathEnd } from '@domain/play/path';
+import { isSolved, type PlaySession } from '@domain/play/session';
+import type { Viewport } from '@hooks/viewport/useViewport';
+import { getCellCenter } from '@rendering/maze/getCellCenter';
+
+import type { PlayStore } from './createPlayStore';
+import { subscribeToChanges } from './subscribeToChanges';
+
+// In points per cell.
+/** Narrower cells are too small for a finger. */
+const MIN_TRACEABLE_CELL_WIDTH = 24;
+const ZOOMED_CELL_WIDTH = 30;
+
+/** How long a dense maze shows whole before the view zooms to the start. */
+const OVERVIEW_DURATION_MS = 900;
+
+/** In points. During a drag the view pans as little as it can, to keep the line under the finger. */
+const DRAG_MARGIN = 56;
+/** Share of the view's shorter side. Between drags the view pans further, to show what is ahead. */
+const REST_MARGIN_RATIO = 0.3;
+
+export type PlayCamera = { isDense: boolean; zoomToLine: () => void };
+
+function isDragging({ trace }: PlaySession): boolean {
+  return trace.touch.kind === 'drag';
+}
+
+/** Zooms a dense maze to its start, keeps the line's end in view, and fits the solved maze. */
+export function usePlayCamera(store: PlayStore, viewport: Viewport): PlayCamera {
+  const { camera, centerOn, fit, fitToScreen, limits, reveal } = viewport;
+  const isDense = fit.scale < MIN_TRACEABLE_CELL_WIDTH;
+
+  const zoomToLine = (): void =>
+    centerOn(getCellCenter(getPathEnd(store.getState().trace.path)), ZOOMED_CELL_WIDTH);
+
+  const endOverview = useEffectEvent(() => {
+    const hasUserZoomed = camera.get().scale > 1;
+    if (isDense && !hasUserZoomed && !isSolved(store.getState())) zoomToLine();
+  });
+
+  useEffect(() => {
+    const timeout = setTimeout(endOverview, OVERVIEW_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  useEffect(() => {
+    const { width, height } = limits.viewportSize;
+    const restMargin = REST_MARGIN_RATIO * Math.min(width, height);
+
+    const followLine = (session: PlaySession): void => {
+      const end = getCellCenter(getPathEnd(session.trace.path));
+      if (isSolved(session)) fitToScreen();
+      else reveal(end, isDragging(session) ? DRAG_MARGIN : restMargin);
+    };
+
+    // New limits mean that the controls or the window have changed size.
+    followLine(store.getState());
+    return subscribeToChanges(store, (session, previous) => {
+      const hasLineMoved = session.trace.path !== previous.trace.path;
+      if (hasLineMoved || isDragging(session) !== isDragging(previous)) followLine(session);
+    });
+  }, [fitToScreen, limits, reveal, store]);
+
+  return { isDense, zoomToLine };
+}
