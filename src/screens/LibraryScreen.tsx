@@ -1,4 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { LibraryContent } from '@components/library/LibraryContent';
@@ -33,15 +34,13 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
   };
 
   return (
-    <SafeAreaView
-      // Overlays render in a Portal. TalkBack would otherwise also reach the cards behind them.
-      aria-hidden={overlay.kind !== null}
-      edges={['top', 'left', 'right']}
-      style={layoutStyles.fill}
-    >
-      <LibraryHeader onOpenDrawer={() => overlay.open('drawer')} />
-      <SaveFailureBanner />
-      <LibraryContent creation={creation} overlay={overlay} onOpenProject={openProject} />
+    // Overlays render in a Portal. TalkBack would otherwise also reach the cards behind them.
+    <View aria-hidden={overlay.kind !== null} style={layoutStyles.fill}>
+      <SafeAreaView edges={['top', 'left', 'right']} style={layoutStyles.fill}>
+        <LibraryHeader onOpenDrawer={() => overlay.open('drawer')} />
+        <SaveFailureBanner />
+        <LibraryContent creation={creation} overlay={overlay} onOpenProject={openProject} />
+      </SafeAreaView>
       <LibraryDrawer
         isVisible={overlay.kind === 'drawer'}
         onDismiss={closeOverlay}
@@ -53,6 +52,6 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
         onDismiss={closeOverlay}
       />
       <ProjectActions overlay={overlay} />
-    </SafeAreaView>
+    </View>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from '@config/limits';
 import { PAPER_NAMES } from '@config/paper';
 import type { Entitlement, ExportLedger } from '@domain/export/records';
+import type { Point } from '@domain/geometry/types';
 import { THEME_PREFERENCES, type Preferences } from '@domain/preferences/types';
 import { findNameError } from '@domain/project/projectName';
 import type { Project } from '@domain/project/types';
@@ -16,7 +17,14 @@ import type { Project } from '@domain/project/types';
 /** The version of every schema in this file. See docs/storage.md before changing one. */
 export const SCHEMA_VERSION = 1;
 
-const pointsSchema = z.array(z.object({ x: z.number(), y: z.number() })).min(1);
+function isPoint(value: Partial<Point> | null): boolean {
+  return Number.isFinite(value?.x) && Number.isFinite(value?.y);
+}
+
+// Points are nearly all of a record, and an object schema for each one doubles the launch time.
+const pointsSchema = z.custom<Point[]>(
+  value => Array.isArray(value) && value.length > 0 && value.every(isPoint)
+);
 const cellSchema = z.object({ col: z.int().nonnegative(), row: z.int().nonnegative() });
 // Colours are written into SVG markup without escaping.
 const colorSchema = z.string().regex(/^#[0-9a-f]{3,8}$/i);

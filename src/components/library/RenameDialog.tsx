@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { HelperText, TextInput } from 'react-native-paper';
 
 import { AppDialog } from '@components/common/AppDialog';
@@ -40,7 +40,8 @@ export function RenameDialog({ project, onClose }: RenameDialogProps): ReactElem
     <AppDialog
       isVisible
       title={t('library.rename.title')}
-      onDismiss={onClose}
+      // A tap outside that is meant to hide the keyboard does not discard the typed name.
+      onDismiss={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
       actions={
         <>
           <DialogButton label={t('common.cancel')} onPress={onClose} />

@@ -21,7 +21,9 @@ export const projectsSlice = createSlice({
       state.loadStatus = 'loading';
     },
     projectsLoaded: (state, { payload }: PayloadAction<StoredProjects>) => {
-      projectsAdapter.addMany(state, payload.projects);
+      // Immer skips a frozen object. Freezing every point would be three quarters of the launch time.
+      const projects = payload.projects.map(project => Object.freeze(project));
+      projectsAdapter.addMany(state, projects);
       state.unreadableProjects = payload.unreadableProjects;
       state.loadStatus = 'loaded';
     },
