@@ -31,6 +31,7 @@ export function TitleField({ title, onChange, onFocus, disabled }: TitleFieldPro
       disabled={disabled}
       onChangeText={onChange}
       onFocus={onFocus}
+      outlineColor={colors.outlineVariant}
       outlineStyle={styles.outline}
       style={{ backgroundColor: colors.surface }}
     />

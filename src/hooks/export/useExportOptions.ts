@@ -26,7 +26,7 @@ export function useExportOptions(
     orientation: null,
     content: 'puzzle',
     title: projectName,
-    hasNameLine: false,
+    hasNameLine: true,
     mazeCount: 1,
   });
 

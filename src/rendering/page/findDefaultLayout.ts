@@ -7,7 +7,7 @@ import { layOutPage, type PageBands } from './layOutPage';
 import { orientPaper } from './pageSize';
 
 /** The bands that the Export sheet opens with. */
-const DEFAULT_BANDS: PageBands = { hasNameLine: false, hasTitle: true };
+const DEFAULT_BANDS: PageBands = { hasNameLine: true, hasTitle: true };
 
 type DefaultLayout = { orientation: Orientation; cellSizeMm: number };
 

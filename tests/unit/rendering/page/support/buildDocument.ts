@@ -8,7 +8,7 @@ import { drawPage } from '@rendering/page/drawPage';
 import { estimateTextWidth } from '@rendering/page/measureText';
 import { orientPaper } from '@rendering/page/pageSize';
 import { planPages } from '@rendering/page/planPages';
-import type { Page, PrintDocument } from '@rendering/page/types';
+import type { Page, PathsElement, PrintDocument } from '@rendering/page/types';
 
 const SEED = 7;
 
@@ -57,4 +57,11 @@ export function drawPages(overrides: DocumentOverrides = {}): Page[] {
 
 export function listTexts(page: Page): string[] {
   return page.elements.flatMap(element => (element.kind === 'text' ? [element.text] : []));
+}
+
+/** Lists the mazes on `page`: the elements that start with walls of the default colour. */
+export function listFigures(page: Page): PathsElement[] {
+  return page.elements
+    .filter(element => element.kind === 'paths')
+    .filter(({ paths }) => paths[0].stroke === INITIAL_MAZE_SETTINGS.wallColor);
 }
