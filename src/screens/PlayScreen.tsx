@@ -18,7 +18,7 @@ export function PlayScreen({ navigation, route }: ScreenProps<'Play'>): ReactEle
   const project = useProject(route.params.projectId);
   const { roundId, store, restart, playAnotherMaze } = usePlayRound(project);
   const guard = useProgressGuard(store, restart);
-  const [isPadEnabled, setIsPadEnabled] = useState(false);
+  const [isPadShown, setIsPadShown] = useState(false);
   useBackgroundPause(store);
   usePlayHaptics(store);
 
@@ -32,9 +32,8 @@ export function PlayScreen({ navigation, route }: ScreenProps<'Play'>): ReactEle
             project={project}
             store={store}
             size={size}
-            isPadEnabled={isPadEnabled}
-            onTogglePad={() => setIsPadEnabled(!isPadEnabled)}
-            onAnotherMaze={playAnotherMaze}
+            isPadShown={isPadShown}
+            onTogglePad={() => setIsPadShown(!isPadShown)}
           />
         )}
       </MeasuredView>

@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { ConfettiPiece } from './ConfettiPiece';
@@ -8,7 +7,7 @@ import { ConfettiPiece } from './ConfettiPiece';
 const PIECE_COUNT = 40;
 const DURATION_MS = 2000;
 
-/** Falls once over the whole window, and takes no touches. */
+/** Falls once over its parent, and takes no touches. */
 export function Confetti(): ReactElement {
   const { height } = useWindowDimensions();
   const progress = useSharedValue(0);
@@ -18,13 +17,11 @@ export function Confetti(): ReactElement {
   }, [progress]);
 
   return (
-    <Portal>
-      <View aria-hidden testID="confetti" style={[StyleSheet.absoluteFill, styles.confetti]}>
-        {Array.from({ length: PIECE_COUNT }, (_, index) => (
-          <ConfettiPiece key={index} index={index} progress={progress} fallHeight={height} />
-        ))}
-      </View>
-    </Portal>
+    <View aria-hidden testID="confetti" style={[StyleSheet.absoluteFill, styles.confetti]}>
+      {Array.from({ length: PIECE_COUNT }, (_, index) => (
+        <ConfettiPiece key={index} index={index} progress={progress} fallHeight={height} />
+      ))}
+    </View>
   );
 }
 

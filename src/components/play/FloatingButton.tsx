@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { Glyph, type GlyphName } from '@components/common/Glyph';
@@ -14,7 +14,6 @@ type FloatingButtonProps = {
   /** Makes the button a switch. */
   isChecked?: boolean;
   disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** An icon button over the maze. It stays opaque when disabled, so walls never show through it. */
@@ -24,7 +23,6 @@ export function FloatingButton({
   onPress,
   isChecked,
   disabled = false,
-  style,
 }: FloatingButtonProps): ReactElement {
   const { colors } = useAppTheme();
   const backgroundColor = isChecked ? colors.primary : colors.surface;
@@ -38,7 +36,7 @@ export function FloatingButton({
       borderless
       disabled={disabled}
       onPress={onPress}
-      style={[styles.button, { backgroundColor }, style]}
+      style={[styles.button, { backgroundColor, borderColor: colors.outlineVariant }]}
     >
       <Glyph name={icon} color={disabled ? colors.outlineVariant : enabledColor} />
     </TouchableRipple>
@@ -50,6 +48,7 @@ const styles = StyleSheet.create({
     width: sizes.button,
     height: sizes.button,
     borderRadius: radii.card,
+    borderWidth: StyleSheet.hairlineWidth,
     alignItems: 'center',
     justifyContent: 'center',
     boxShadow: shadows.floating,

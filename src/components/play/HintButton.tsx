@@ -46,8 +46,7 @@ const styles = StyleSheet.create({
   content: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingStart: spacing.lg,
-    paddingEnd: spacing.xl,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
   },
 });

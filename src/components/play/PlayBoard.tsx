@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionButton } from '@components/common/ActionButton';
 import { MarkerLayer } from '@components/maze/MarkerLayer';
 import { SolutionLayer } from '@components/maze/SolutionLayer';
 import { WallLayer } from '@components/maze/WallLayer';
@@ -23,8 +22,6 @@ import { getBackgroundColor } from '@rendering/maze/background';
 import { getPlayerLineColor } from '@rendering/play/drawPlayerLine';
 import { selectMazeSettings } from '@store/selectors/mazeSelectors';
 
-import { ArrowPad } from './ArrowPad';
-import { FloatingButton } from './FloatingButton';
 import { GoalPointer } from './GoalPointer';
 import { GoalPulse } from './GoalPulse';
 import { HintButton } from './HintButton';
@@ -37,9 +34,8 @@ type PlayBoardProps = {
   project: Project;
   store: PlayStore;
   size: Size;
-  isPadEnabled: boolean;
+  isPadShown: boolean;
   onTogglePad: () => void;
-  onAnotherMaze: () => void;
 };
 
 /** The maze and the controls over it, for one attempt. A move does not render it again. */
@@ -47,9 +43,8 @@ export function PlayBoard({
   project,
   store,
   size,
-  isPadEnabled,
+  isPadShown,
   onTogglePad,
-  onAnotherMaze,
 }: PlayBoardProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -60,7 +55,7 @@ export function PlayBoard({
 
   const maze = usePlaySelector(store, session => session.maze);
   const isPlaying = !usePlaySelector(store, isSolved);
-  const viewport = useMazeViewport(maze, size, insets.bottom + getControlsHeight(isPadEnabled));
+  const viewport = useMazeViewport(maze, size, insets.bottom + getControlsHeight(isPadShown));
   const playCamera = usePlayCamera(store, viewport);
   const pointerHandlers = useTracing(store);
   const { isHintShown, showHint } = useHint(store);
@@ -83,42 +78,24 @@ export function PlayBoard({
         />
         <MarkerLayer viewport={viewport} maze={maze} />
       </ViewportSurface>
-      {isPlaying && !isMotionReduced && <GoalPulse viewport={viewport} goal={maze.goal} />}
-      {isPlaying && <GoalPointer viewport={viewport} goal={maze.goal} />}
-      <StartPrompt viewport={viewport} store={store} />
-      <PlayControls
-        pad={isPlaying && isPadEnabled && <ArrowPad store={store} />}
-        leading={
-          <>
-            <ZoomButton viewport={viewport} playCamera={playCamera} />
-            {isPlaying && (
-              <FloatingButton
-                icon="gamepad-outline"
-                label={t('play.pad.label')}
-                isChecked={isPadEnabled}
-                onPress={onTogglePad}
-              />
-            )}
-          </>
-        }
-        trailing={
-          isPlaying ? (
-            <HintButton isHintShown={isHintShown} onPress={showHint} />
-          ) : (
-            <ActionButton
-              icon="dice-5-outline"
-              label={t('play.result.anotherMaze')}
-              onPress={onAnotherMaze}
-              style={styles.anotherMaze}
-            />
-          )
-        }
-      />
+      {isPlaying && (
+        <>
+          {!isMotionReduced && <GoalPulse viewport={viewport} goal={maze.goal} />}
+          <GoalPointer viewport={viewport} goal={maze.goal} />
+          <StartPrompt viewport={viewport} store={store} />
+          <PlayControls
+            store={store}
+            isPadShown={isPadShown}
+            onTogglePad={onTogglePad}
+            zoomButton={<ZoomButton viewport={viewport} playCamera={playCamera} />}
+            hintButton={<HintButton isHintShown={isHintShown} onPress={showHint} />}
+          />
+        </>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   board: { flex: 1, overflow: 'hidden' },
-  anotherMaze: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import type { Point } from '@domain/geometry/types';
 import type { CellCoordinate } from '@domain/maze/types';
 import type { PointerSample } from '@domain/viewport/pointerInput';
 
-import { getOffsetFromEnd, getPathEnd } from './path';
+import { getOffsetFromCell, getPathEnd } from './path';
 
 /**
  * Turns a finger's samples into the `pointer`, in cell units, that the line moves towards. The
@@ -27,8 +27,11 @@ const GRAB_RADIUS = 44;
 /** In cells. An offset pointer is invisible, so it must not stray far behind a wall. */
 const MAX_POINTER_LEAD = 1.5;
 
+/** In points. A finger that moves back and forth within this does not pull the pointer across a gap. */
+const MAX_TREMOR = 15;
+
 export function isNearPathEnd(path: CellCoordinate[], { point, scale }: PointerSample): boolean {
-  const { x, y } = getOffsetFromEnd(path, point);
+  const { x, y } = getOffsetFromCell(getPathEnd(path), point);
   return Math.hypot(x, y) * scale <= GRAB_RADIUS;
 }
 
@@ -66,7 +69,8 @@ function followFinger(
   const slack = clampToSlack(heldGap, shiftedSlack) === heldGap ? shiftedSlack : heldGap;
 
   const gap = clampToSlack(finger - drag.pointer[axis], slack);
-  return { position: finger - gap, slack: gap === 0 ? 0 : slack };
+  const tremor = gap === 0 ? 0 : MAX_TREMOR / sample.scale;
+  return { position: finger - gap, slack: clamp(slack, gap - tremor, gap + tremor) };
 }
 
 export function moveDrag(drag: Drag, sample: PointerSample): Drag {
@@ -88,7 +92,7 @@ export function moveDrag(drag: Drag, sample: PointerSample): Drag {
 /** Drops the travel of an offset drag that a wall blocked, so that turning back answers at once. */
 export function limitPointerLead(drag: Drag, path: CellCoordinate[]): Drag {
   if (drag.kind !== 'offset') return drag;
-  const lead = getOffsetFromEnd(path, drag.pointer);
+  const lead = getOffsetFromCell(getPathEnd(path), drag.pointer);
   const x = drag.pointer.x - lead.x + clamp(lead.x, -MAX_POINTER_LEAD, MAX_POINTER_LEAD);
   const y = drag.pointer.y - lead.y + clamp(lead.y, -MAX_POINTER_LEAD, MAX_POINTER_LEAD);
   return { ...drag, pointer: { x, y } };

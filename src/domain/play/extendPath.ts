@@ -1,28 +1,42 @@
 import type { Point } from '@domain/geometry/types';
+import { isSameCell } from '@domain/maze/isSameCell';
 import type { CellCoordinate, MazeResult } from '@domain/maze/types';
 
-import { isOpen, type MoveDirection } from './directions';
-import { applyStep, getOffsetFromEnd, getPathEnd, hasReachedGoal } from './path';
+import { getAdjacentCell, isOpen, type MoveDirection } from './directions';
+import { applyStep, getOffsetFromCell, getPathEnd } from './path';
 
 /** An adjacent cell is closer to the pointer once the pointer is past the edge that they share. */
 const HALF_CELL = 0.5;
 
-/** Returns the open direction that brings the path's end closest to `pointer`, if any is closer. */
-function findStep(maze: MazeResult, path: CellCoordinate[], pointer: Point): MoveDirection | null {
-  if (hasReachedGoal(maze, path)) return null;
+type Route = { steps: MoveDirection[]; remainingDistance: number };
 
-  const end = getPathEnd(path);
-  const { x, y } = getOffsetFromEnd(path, pointer);
-  const horizontal = x > 0 ? 'right' : 'left';
-  const vertical = y > 0 ? 'down' : 'up';
-  const canStepHorizontally = Math.abs(x) > HALF_CELL && isOpen(maze, end, horizontal);
-  const canStepVertically = Math.abs(y) > HALF_CELL && isOpen(maze, end, vertical);
+/** Returns the directions that reduce `offset`, with its longer axis first. */
+function listCloserDirections({ x, y }: Point): MoveDirection[] {
+  const directions: MoveDirection[] = [];
+  if (Math.abs(x) > HALF_CELL) directions.push(x > 0 ? 'right' : 'left');
+  if (Math.abs(y) > HALF_CELL) directions.push(y > 0 ? 'down' : 'up');
+  return Math.abs(x) >= Math.abs(y) ? directions : directions.reverse();
+}
 
-  if (canStepHorizontally && canStepVertically) {
-    return Math.abs(x) >= Math.abs(y) ? horizontal : vertical;
+/**
+ * Returns the steps from `cell` that each come closer to `pointer`. At a junction both axes can
+ * qualify. The branch that ends closer wins, so a finger that cuts a corner is not caught in the
+ * side passage that it crossed.
+ */
+function findRoute(maze: MazeResult, cell: CellCoordinate, pointer: Point): Route {
+  // No route continues past the goal, and none is better.
+  if (isSameCell(cell, maze.goal)) return { steps: [], remainingDistance: -Infinity };
+
+  const offset = getOffsetFromCell(cell, pointer);
+  let best: Route = { steps: [], remainingDistance: Math.hypot(offset.x, offset.y) };
+  for (const direction of listCloserDirections(offset)) {
+    if (!isOpen(maze, cell, direction)) continue;
+    const { steps, remainingDistance } = findRoute(maze, getAdjacentCell(cell, direction), pointer);
+    if (remainingDistance < best.remainingDistance) {
+      best = { steps: [direction, ...steps], remainingDistance };
+    }
   }
-  if (canStepHorizontally) return horizontal;
-  return canStepVertically ? vertical : null;
+  return best;
 }
 
 /**
@@ -35,13 +49,10 @@ export function extendPath(
   path: CellCoordinate[],
   pointer: Point
 ): CellCoordinate[] {
-  let direction = findStep(maze, path, pointer);
-  if (direction === null) return path;
+  const { steps } = findRoute(maze, getPathEnd(path), pointer);
+  if (steps.length === 0) return path;
 
   const nextPath = path.slice();
-  while (direction !== null) {
-    applyStep(nextPath, direction);
-    direction = findStep(maze, nextPath, pointer);
-  }
+  for (const direction of steps) applyStep(nextPath, direction);
   return nextPath;
 }

@@ -10,10 +10,9 @@ export function getPathEnd(path: CellCoordinate[]): CellCoordinate {
   return path[path.length - 1];
 }
 
-/** Returns the vector from the centre of the path's last cell to `point`, in cell units. */
-export function getOffsetFromEnd(path: CellCoordinate[], point: Point): Point {
-  const { col, row } = getPathEnd(path);
-  return { x: point.x - col - 0.5, y: point.y - row - 0.5 };
+/** Returns the vector from the centre of `cell` to `point`, in cell units. */
+export function getOffsetFromCell(cell: CellCoordinate, point: Point): Point {
+  return { x: point.x - cell.col - 0.5, y: point.y - cell.row - 0.5 };
 }
 
 /** Returns the direction that retracts `path`, or null when it has only its first cell. */

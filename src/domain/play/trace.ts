@@ -4,7 +4,7 @@ import type { PointerInput, PointerSample } from '@domain/viewport/pointerInput'
 
 import { isNearPathEnd, limitPointerLead, moveDrag, startDrag, type Drag } from './drag';
 import { extendPath } from './extendPath';
-import { getOffsetFromEnd, hasReachedGoal } from './path';
+import { getOffsetFromCell, getPathEnd, hasReachedGoal } from './path';
 import { truncatePath } from './truncatePath';
 
 type Touch =
@@ -35,7 +35,7 @@ export function createTrace(maze: MazeResult): Trace {
 
 function applyDrag(maze: MazeResult, trace: Trace, drag: Drag): Trace {
   const path = extendPath(maze, trace.path, drag.pointer);
-  const { x, y } = getOffsetFromEnd(path, drag.pointer);
+  const { x, y } = getOffsetFromCell(getPathEnd(path), drag.pointer);
   const wasAgainstWall = trace.touch.kind === 'drag' && trace.touch.isAgainstWall;
   const threshold = wasAgainstWall ? WALL_RELEASE_DISTANCE : WALL_CONTACT_DISTANCE;
   const isAgainstWall =

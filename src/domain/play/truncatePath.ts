@@ -1,6 +1,8 @@
 import type { Point } from '@domain/geometry/types';
 import type { CellCoordinate } from '@domain/maze/types';
 
+import { getOffsetFromCell } from './path';
+
 /**
  * Cuts `path` after its cell nearest to `point`, when that cell contains the point or has its
  * centre within `radius`. Both are in cell units. Returns `path` itself when nothing is cut.
@@ -8,8 +10,9 @@ import type { CellCoordinate } from '@domain/maze/types';
 export function truncatePath(path: CellCoordinate[], point: Point, radius = 0): CellCoordinate[] {
   let nearestIndex = 0;
   let nearestDistance = Infinity;
-  path.forEach(({ col, row }, index) => {
-    const distance = Math.hypot(point.x - col - 0.5, point.y - row - 0.5);
+  path.forEach((cell, index) => {
+    const { x, y } = getOffsetFromCell(cell, point);
+    const distance = Math.hypot(x, y);
     if (distance > nearestDistance) return;
     nearestIndex = index;
     nearestDistance = distance;

@@ -105,6 +105,27 @@ export function panToReveal(
   return aimCamera(fittedPoint, screenPoint, camera.scale, limits);
 }
 
+/**
+ * Returns the camera that centres `fittedPoint` at `zoom`, except that near the content's edge it
+ * leaves no more than `margin` empty beside the content.
+ */
+export function framePoint(
+  fittedPoint: Point,
+  zoom: number,
+  margin: number,
+  limits: CameraLimits
+): Camera {
+  const { viewportSize, fittedContent: content } = limits;
+  const center = { x: viewportSize.width / 2, y: viewportSize.height / 2 };
+  const insetX = clamp((center.x - margin) / zoom, 0, content.w / 2);
+  const insetY = clamp((center.y - margin) / zoom, 0, content.h / 2);
+  const focus = {
+    x: clamp(fittedPoint.x, content.x + insetX, content.x + content.w - insetX),
+    y: clamp(fittedPoint.y, content.y + insetY, content.y + content.h - insetY),
+  };
+  return aimCamera(focus, center, zoom, limits);
+}
+
 /** Tells whether two cameras show the same view, to within rounding. */
 export function isSameView(a: Camera, b: Camera): boolean {
   'worklet';

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import type { Point } from '@domain/geometry/types';
 import { getPathEnd } from '@domain/play/path';
 import { isSolved, type PlaySession } from '@domain/play/session';
 import type { Viewport } from '@hooks/viewport/useViewport';
@@ -23,17 +24,23 @@ const REST_MARGIN_RATIO = 0.3;
 
 export type PlayCamera = { isDense: boolean; zoomToLine: () => void };
 
+function getLineEnd({ trace }: PlaySession): Point {
+  return getCellCenter(getPathEnd(trace.path));
+}
+
 function isDragging({ trace }: PlaySession): boolean {
   return trace.touch.kind === 'drag';
 }
 
 /** Zooms a dense maze to its start, keeps the line's end in view, and fits the solved maze. */
 export function usePlayCamera(store: PlayStore, viewport: Viewport): PlayCamera {
-  const { camera, centerOn, fit, fitToScreen, limits, reveal } = viewport;
+  const { camera, fit, fitToScreen, limits, reveal, zoomTo } = viewport;
   const isDense = fit.scale < MIN_TRACEABLE_CELL_WIDTH;
+  const { width, height } = limits.viewportSize;
+  const restMargin = REST_MARGIN_RATIO * Math.min(width, height);
 
   const zoomToLine = (): void =>
-    centerOn(getCellCenter(getPathEnd(store.getState().trace.path)), ZOOMED_CELL_WIDTH);
+    zoomTo(getLineEnd(store.getState()), ZOOMED_CELL_WIDTH, restMargin);
 
   const endOverview = useEffectEvent(() => {
     const hasUserZoomed = camera.get().scale > 1;
@@ -46,22 +53,18 @@ export function usePlayCamera(store: PlayStore, viewport: Viewport): PlayCamera 
   }, []);
 
   useEffect(() => {
-    const { width, height } = limits.viewportSize;
-    const restMargin = REST_MARGIN_RATIO * Math.min(width, height);
-
     const followLine = (session: PlaySession): void => {
-      const end = getCellCenter(getPathEnd(session.trace.path));
       if (isSolved(session)) fitToScreen();
-      else reveal(end, isDragging(session) ? DRAG_MARGIN : restMargin);
+      else reveal(getLineEnd(session), isDragging(session) ? DRAG_MARGIN : restMargin);
     };
 
-    // New limits mean that the controls or the window have changed size.
+    // This effect also runs when the controls or the window change size.
     followLine(store.getState());
     return subscribeToChanges(store, (session, previous) => {
       const hasLineMoved = session.trace.path !== previous.trace.path;
       if (hasLineMoved || isDragging(session) !== isDragging(previous)) followLine(session);
     });
-  }, [fitToScreen, limits, reveal, store]);
+  }, [fitToScreen, restMargin, reveal, store]);
 
   return { isDense, zoomToLine };
 }

@@ -10,10 +10,10 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import type { Point, Rect, Size } from '@domain/geometry/types';
 import {
-  aimCamera,
   applyTransform,
   fitContent,
   FITTED_CAMERA,
+  framePoint,
   isSameView,
   panToReveal,
   transformRect,
@@ -51,8 +51,8 @@ export type Viewport = {
   scale: number;
   isZoomed: boolean;
   renderCamera: (camera: Camera) => void;
-  /** Animates to show `point`, in content units, in the centre at `scale` points per unit. */
-  centerOn: (point: Point, scale: number) => void;
+  /** Zooms to `scale` points per unit around `point`, in content units. See `framePoint`. */
+  zoomTo: (point: Point, scale: number, margin: number) => void;
   /** Pans, if needed, until `point`, in content units, is `margin` points inside the clear area. */
   reveal: (point: Point, margin: number) => void;
   fitToScreen: () => void;
@@ -88,7 +88,7 @@ export function useViewport({
     [renderedCamera, renderedCameraKey, size]
   );
 
-  const commands = useMemo((): Pick<Viewport, 'centerOn' | 'reveal' | 'fitToScreen'> => {
+  const commands = useMemo((): Pick<Viewport, 'zoomTo' | 'reveal' | 'fitToScreen'> => {
     // A pan leaves the layers sharp, so they are drawn again only when the view leaves them.
     const renderZoom = (target: Camera): void =>
       renderCamera(rendered => (rendered.scale === target.scale ? rendered : target));
@@ -109,10 +109,8 @@ export function useViewport({
     };
 
     return {
-      centerOn: (point, scale) => {
-        const center = { x: limits.viewportSize.width / 2, y: limits.viewportSize.height / 2 };
-        animateCamera(aimCamera(applyTransform(fit, point), center, scale / fit.scale, limits));
-      },
+      zoomTo: (point, scale, margin) =>
+        animateCamera(framePoint(applyTransform(fit, point), scale / fit.scale, margin, limits)),
       reveal: (point, margin) =>
         scheduleOnUI(revealFittedPoint, applyTransform(fit, point), margin),
       fitToScreen: () => {
