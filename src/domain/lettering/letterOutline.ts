@@ -7,6 +7,7 @@ import { transformPolygons } from '@domain/geometry/transformPolygons';
 import type { Point, Rect } from '@domain/geometry/types';
 
 import type { Font } from './parseFont';
+import { raiseAccents } from './raiseAccents';
 
 /** The font size at which a glyph is traced. */
 const TRACING_SIZE = 1000;
@@ -35,7 +36,7 @@ export function getLetterOutline(glyph: Glyph): LetterOutline {
 
 function traceLetter(glyph: Glyph): LetterOutline {
   const traced = traceFilledPath(glyph.getPath(0, 0, TRACING_SIZE).toPathData(1));
-  const polygons = transformPolygons(traced, 1 / TRACING_SIZE, { x: 0, y: 0 });
+  const polygons = raiseAccents(transformPolygons(traced, 1 / TRACING_SIZE, { x: 0, y: 0 }));
   // A counter runs in the opposite direction, so its signed area is subtracted.
   const area = Math.abs(polygons.reduce((sum, polygon) => sum + measureSignedArea(polygon), 0));
   return { polygons, bounds: getPolygonBounds(polygons), area };
