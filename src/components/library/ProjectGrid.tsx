@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,7 +20,11 @@ type ProjectGridProps = {
   onSelect: (item: LibraryItem) => void;
 };
 
-export function ProjectGrid({ items, onOpen, onSelect }: ProjectGridProps): ReactElement {
+export const ProjectGrid = memo(function ProjectGrid({
+  items,
+  onOpen,
+  onSelect,
+}: ProjectGridProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { columnCount, cardWidth } = useGridLayout();
   const listRef = useRef<FlatList<LibraryItem>>(null);
@@ -56,7 +60,7 @@ export function ProjectGrid({ items, onOpen, onSelect }: ProjectGridProps): Reac
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { gap: GRID_GAP, paddingHorizontal: GRID_GAP, paddingTop: spacing.sm },
