@@ -47,7 +47,7 @@ test('acceptance check 9: a cancelled ad gives no file and no count', async ({ a
 
 test('acceptance check 10: a buyer exports three times with no ad', async ({ app, page }) => {
   await app.launch();
-  await page.getByRole('button', { name: /menu/i }).tap();
+  await app.tapButton('Open menu');
   await page.getByText('Settings', { exact: true }).tap();
   await page.getByRole('button', { name: /Remove ads/ }).tap();
   await expect(page.getByText('Ads removed')).toBeVisible();

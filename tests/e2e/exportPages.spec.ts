@@ -47,14 +47,11 @@ async function expectClearMargins(app: AppPage, pdf: Buffer) {
 async function openPhotoSheet(app: AppPage) {
   const photo = encode({ width: 1, height: 1, channels: 3, data: Uint8Array.of(255, 0, 0) });
   const project = buildProject({ photoUri: 'photo.png', settings: { background: 'photo' } });
-  await app.launch();
+  // A launch deletes the files that no record refers to, so the record comes first.
+  await app.launchWithRecords([buildProjectRecord(project)]);
   await app.page.evaluate(
     bytes => window.mazeletDev.documentFiles.write('photo.png', Uint8Array.from(bytes)),
     [...photo]
-  );
-  await app.page.evaluate(
-    record => window.mazeletDev.keyValueStore.setItem(...record),
-    buildProjectRecord(project)
   );
   await openSheet(app, project);
 }
@@ -149,14 +146,14 @@ test('a class set goes from the empty Library to a numbered PDF', async ({ app, 
 
   const pages = await readPdfPages(page.context(), await sharePdf(app));
 
-  expect(pages.map(({ text }) => text.match(/Maze \d/g))).toEqual([
-    ['Maze 1'],
-    ['Maze 2'],
-    ['Maze 3'],
-    ['Maze 4'],
-    ['Maze 5'],
-    ['Maze 1', 'Maze 2', 'Maze 3', 'Maze 4'],
-    ['Maze 5'],
+  expect(pages.map(({ text }) => text.match(/No\. \d/g))).toEqual([
+    ['No. 1'],
+    ['No. 2'],
+    ['No. 3'],
+    ['No. 4'],
+    ['No. 5'],
+    ['No. 1', 'No. 2', 'No. 3', 'No. 4'],
+    ['No. 5'],
   ]);
 });
 

@@ -28,16 +28,17 @@ export function TitleField({ title, onChange, onFocus, disabled }: TitleFieldPro
       maxLength={MAX_TITLE_LENGTH}
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       returnKeyType="done"
-      disabled={disabled}
+      editable={!disabled}
       onChangeText={onChange}
       onFocus={onFocus}
       outlineColor={colors.outlineVariant}
       outlineStyle={styles.outline}
-      style={{ backgroundColor: colors.surface }}
+      style={[{ backgroundColor: colors.surface }, disabled && styles.disabled]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radii.panel },
+  disabled: { opacity: 0.5 },
 });

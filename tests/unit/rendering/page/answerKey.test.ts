@@ -10,11 +10,11 @@ function drawSet(mazeCount: number, sideLength = 20) {
   return { puzzles: pages.slice(0, mazeCount), keyPages: pages.slice(mazeCount) };
 }
 
-/** Pairs each maze on `pages` with the "Maze n" label on its page, in drawing order. */
+/** Pairs each maze on `pages` with the "No. n" label on its page, in drawing order. */
 function mapFiguresByLabel(pages: Page[]) {
   return new Map(
     pages.flatMap(page => {
-      const labels = listTexts(page).filter(text => text.startsWith('Maze '));
+      const labels = listTexts(page).filter(text => text.startsWith('No. '));
       return listFigures(page).map((figure, index) => [labels[index], figure] as const);
     })
   );
@@ -72,7 +72,7 @@ it('has keys that each solve the maze with their number and no other', () => {
   ]);
 
   expect(solvingLabels).toEqual(
-    Array.from({ length: 28 }, (_, index) => [`Maze ${index + 1}`, [`Maze ${index + 1}`]])
+    Array.from({ length: 28 }, (_, index) => [`No. ${index + 1}`, [`No. ${index + 1}`]])
   );
 });
 
@@ -90,9 +90,9 @@ it('numbers every page of a set', () => {
   const pages = drawPages({ mazeCount: 2, hasSolutions: true });
 
   expect(pages.map(listTexts)).toEqual([
-    ['Heart', 'Start', 'Goal', 'Maze 1', '1 / 3'],
-    ['Heart', 'Start', 'Goal', 'Maze 2', '2 / 3'],
-    ['Heart · Answer key', 'Maze 1', 'Maze 2', 'Start', 'Goal', '3 / 3'],
+    ['Heart', 'Start', 'Goal', 'No. 1', '1 / 3'],
+    ['Heart', 'Start', 'Goal', 'No. 2', '2 / 3'],
+    ['Heart · Answer key', 'No. 1', 'No. 2', 'Start', 'Goal', '3 / 3'],
   ]);
 });
 

@@ -44,7 +44,7 @@ export function buildDocument({
       date: 'Date',
       solution: 'Solution',
       answerKey: 'Answer key',
-      formatMazeNumber: mazeNumber => `Maze ${mazeNumber}`,
+      formatMazeNumber: mazeNumber => `No. ${mazeNumber}`,
     },
     ...overrides,
   };
