@@ -28,11 +28,12 @@ function addCrossings(crossingsByRow: Crossing[][], polygon: Point[]): void {
   polygon.forEach((from, index) => {
     const to = polygon[(index + 1) % polygon.length];
     const direction = from.y < to.y ? 1 : -1;
-    const firstRow = Math.max(Math.ceil(Math.min(from.y, to.y) - 0.5), 0);
-    const endRow = Math.min(Math.ceil(Math.max(from.y, to.y) - 0.5), crossingsByRow.length);
-    for (let row = firstRow; row < endRow; row++) {
-      const fraction = (row + 0.5 - from.y) / (to.y - from.y);
-      crossingsByRow[row].push({ x: from.x + (to.x - from.x) * fraction, direction });
+    // Interpolating from the top gives an edge and its reverse the same rounding, so they cancel.
+    const [top, bottom] = direction === 1 ? [from, to] : [to, from];
+    const endRow = Math.min(Math.ceil(bottom.y - 0.5), crossingsByRow.length);
+    for (let row = Math.max(Math.ceil(top.y - 0.5), 0); row < endRow; row++) {
+      const fraction = (row + 0.5 - top.y) / (bottom.y - top.y);
+      crossingsByRow[row].push({ x: top.x + (bottom.x - top.x) * fraction, direction });
     }
   });
 }

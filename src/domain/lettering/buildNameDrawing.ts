@@ -1,7 +1,7 @@
-import { MIN_CELL_SIZE } from '@config/limits';
+import { MIN_CELL_SIZE, MIN_WALL_THICKNESS } from '@config/limits';
 import type { Drawing } from '@domain/project/drawing';
+import { buildClosedStroke } from '@domain/shape/buildClosedStroke';
 
-import { buildClosedStroke } from './buildClosedStroke';
 import { countSamplingDefects } from './countSamplingDefects';
 import { findMinCellsPerEm, layOutName, type NameLayout } from './layOutName';
 import { CELLS_PER_EM_STEP } from './letteringGrid';
@@ -10,7 +10,10 @@ import type { Font } from './parseFont';
 /** How many finer grids are tried to keep an accent or a counter intact. */
 const MAX_REFINEMENT_COUNT = 6;
 
-export type NameDrawing = Pick<Drawing, 'strokes' | 'cellSize' | 'shouldConnectComponents'>;
+/** Share of the cell size. Thicker walls would fill the small cells of a long name. */
+const WALL_THICKNESS_RATIO = 0.15;
+
+export type NameDrawing = Omit<Drawing, 'areaMode' | 'areaRect' | 'lassoPoints'>;
 
 /** Letters a valid `name` on the coarsest grid that keeps every letter, accent and counter. */
 export function buildNameDrawing(font: Font, name: string): NameDrawing {
@@ -31,5 +34,10 @@ export function buildNameDrawing(font: Font, name: string): NameDrawing {
 }
 
 function convertLayout({ polygons, cellSize }: NameLayout): NameDrawing {
-  return { strokes: polygons.map(buildClosedStroke), cellSize, shouldConnectComponents: true };
+  return {
+    strokes: polygons.map(polygon => buildClosedStroke(polygon)),
+    cellSize,
+    wallThickness: Math.max(Math.round(cellSize * WALL_THICKNESS_RATIO), MIN_WALL_THICKNESS),
+    shouldConnectComponents: true,
+  };
 }

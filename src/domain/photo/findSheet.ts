@@ -3,11 +3,11 @@ import {
   labelComponents,
   selectComponents,
 } from '@domain/geometry/components';
+import { measureSignedArea } from '@domain/geometry/measureSignedArea';
 import { getRegionArea, type Region } from '@domain/geometry/region';
 import type { Point } from '@domain/geometry/types';
 
 import { getQuantile } from './getQuantile';
-import { measurePolygonArea } from './measurePolygonArea';
 import { convertFlagsToRegion, fillRows } from './pixelRegions';
 import { samplePlane } from './samplePlane';
 import type { ColorPlanes, Plane } from './types';
@@ -62,7 +62,8 @@ function isQuadrilateral(region: Region): boolean {
     const project = ({ x, y }: Point): number => x * direction.x + y * direction.y;
     return runEnds.reduce((corner, end) => (project(end) > project(corner) ? end : corner));
   });
-  return Math.abs(measurePolygonArea(corners) / getRegionArea(region) - 1) <= MAX_AREA_DEVIATION;
+  const cornerArea = Math.abs(measureSignedArea(corners));
+  return Math.abs(cornerArea / getRegionArea(region) - 1) <= MAX_AREA_DEVIATION;
 }
 
 function hasPaperColor(planes: ColorPlanes, region: Region): boolean {

@@ -60,7 +60,11 @@ function listLinksByLength(
       addMeeting(cell, cell + stride);
     }
   }
-  return [...linksByPair.values()].sort((a, b) => a.length - b.length);
+  // Of two equally short links, the one between longer sides comes first: a letter is joined to the
+  // stem of an "i" rather than to its dot.
+  return [...linksByPair.values()].sort(
+    (a, b) => a.length - b.length || b.meetings.length - a.meetings.length
+  );
 }
 
 /** Lists the cells of a shortest path from `start` to its seed, without the seed cell. */

@@ -12,12 +12,10 @@ import type { ShapeFill } from './fillStrokes';
 import { findCellComponents, MIN_COMPONENT_CELL_COUNT } from './findCellComponents';
 import type { Area, CellMask } from './types';
 
-export type CellLayout = CellMask & {
+export type CellLayout = Required<CellMask> & {
   /** The cells of components of at least 4 cells that are left out of `mask`. */
   droppedMask: boolean[];
   droppedCellCount: number;
-  /** The cells of `mask` that are outside the drawn shape and connect its components. */
-  corridorMask: boolean[];
   corridorCellCount: number;
   /** The three masks, and the cells of the area selection, in run-length form. */
   regions: Record<'kept' | 'dropped' | 'corridor' | 'area', Region>;

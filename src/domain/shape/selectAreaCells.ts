@@ -1,12 +1,10 @@
 import { CANVAS_SIZE } from '@config/limits';
+import { fillPolygons } from '@domain/geometry/fillPolygons';
 import type { Region } from '@domain/geometry/region';
 import type { Point, Rect } from '@domain/geometry/types';
 
-import { findFirstCellFrom, getCellCenter, getGridSize, sampleCells } from './cellGrid';
+import { getGridSize, sampleCells } from './cellGrid';
 import type { Area } from './types';
-
-/** A point where the lasso crosses a row of cell centres, downward (1) or upward (-1). */
-type Crossing = { x: number; direction: number };
 
 /** Returns the cells of the grid whose centre is in the area selection. */
 export function selectAreaCells(area: Area, cellSize: number): Region {
@@ -26,30 +24,8 @@ function selectRectCells({ x, y, w, h }: Rect, cellSize: number): Region {
 
 /** Uses the non-zero winding rule, so a lasso that overlaps its own start has no hole there. */
 function selectLassoCells(points: Point[], cellSize: number): Region {
-  const crossingsByRow = listCrossings(points, cellSize);
-  return sampleCells(cellSize, (_, row) => {
-    const intervals: number[] = [];
-    let winding = 0;
-    for (const { x, direction } of crossingsByRow[row].sort((a, b) => a.x - b.x)) {
-      if (winding === 0 || winding + direction === 0) intervals.push(x);
-      winding += direction;
-    }
-    return intervals;
-  });
-}
-
-function listCrossings(points: Point[], cellSize: number): Crossing[][] {
-  const crossingsByRow = Array.from({ length: getGridSize(cellSize) }, (): Crossing[] => []);
-  points.forEach((from, index) => {
-    const to = points[(index + 1) % points.length];
-    const direction = from.y < to.y ? 1 : -1;
-    const top = direction === 1 ? from : to;
-    const bottom = direction === 1 ? to : from;
-    const endRow = findFirstCellFrom(bottom.y, cellSize);
-    for (let row = findFirstCellFrom(top.y, cellSize); row < endRow; row++) {
-      const fraction = (getCellCenter(row, cellSize) - top.y) / (bottom.y - top.y);
-      crossingsByRow[row].push({ x: top.x + (bottom.x - top.x) * fraction, direction });
-    }
-  });
-  return crossingsByRow;
+  // One unit of y becomes one grid row, while x stays in canvas units.
+  const polygon = points.map(({ x, y }) => ({ x, y: y / cellSize }));
+  const intervalsByRow = fillPolygons([polygon], getGridSize(cellSize));
+  return sampleCells(cellSize, (_, row) => intervalsByRow[row]);
 }

@@ -21,4 +21,11 @@ export type Area = {
 export type Shape = Area & { strokes: Stroke[] };
 
 /** The cells of the maze, row-major over the whole canvas. */
-export type CellMask = { cols: number; rows: number; mask: boolean[]; cellCount: number };
+export type CellMask = {
+  cols: number;
+  rows: number;
+  mask: boolean[];
+  cellCount: number;
+  /** The cells of `mask` that are outside the drawn shape and connect its components. */
+  corridorMask?: boolean[];
+};

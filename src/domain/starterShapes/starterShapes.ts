@@ -1,5 +1,5 @@
 import { traceFilledPath } from '@domain/geometry/traceFilledPath';
-import { buildClosedStroke } from '@domain/lettering/buildClosedStroke';
+import { buildClosedStroke } from '@domain/shape/buildClosedStroke';
 import type { Stroke } from '@domain/shape/types';
 
 import { SILHOUETTES } from './silhouettes';
@@ -14,5 +14,5 @@ export function getStarterShapePath(id: StarterShapeId): string {
 }
 
 export function buildStarterShapeStrokes(id: StarterShapeId): Stroke[] {
-  return traceFilledPath(getStarterShapePath(id)).map(buildClosedStroke);
+  return traceFilledPath(getStarterShapePath(id)).map(polygon => buildClosedStroke(polygon));
 }

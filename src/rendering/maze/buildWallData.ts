@@ -31,7 +31,9 @@ function openMarkerWalls(maze: MazeResult): Uint8Array {
   return walls;
 }
 
-function buildAxisData(mask: boolean[], walls: Uint8Array, axis: GridAxis): WallData {
+/** Corridors get inner walls on both sides, so that the letters that they connect stand out. */
+function buildAxisData(maze: MazeResult, walls: Uint8Array, axis: GridAxis): WallData {
+  const { mask, corridorMask = [] } = maze;
   const { firstLine, lastLine, firstOffset, lastOffset, lineStride, offsetStride } = axis;
   const { beforeWall, afterWall, formatRun } = axis;
   const runs: Record<keyof WallData, string[]> = { inner: [], outline: [] };
@@ -48,9 +50,10 @@ function buildAxisData(mask: boolean[], walls: Uint8Array, axis: GridAxis): Wall
         const isBeforeInside = line > firstLine && mask[before];
         const isAfterInside = line < lastLine && mask[after];
         if (isAfterInside) {
-          if (walls[after] & afterWall) kind = isBeforeInside ? 'inner' : 'outline';
+          if (walls[after] & afterWall)
+            kind = isBeforeInside || corridorMask[after] ? 'inner' : 'outline';
         } else if (isBeforeInside && walls[before] & beforeWall) {
-          kind = 'outline';
+          kind = corridorMask[before] ? 'inner' : 'outline';
         }
       }
       if (kind === runKind) continue;
@@ -65,7 +68,7 @@ function buildAxisData(mask: boolean[], walls: Uint8Array, axis: GridAxis): Wall
 export function buildWallData(maze: MazeResult): WallData {
   const { x, y, w, h } = getMaskBounds(maze);
   const walls = openMarkerWalls(maze);
-  const horizontal = buildAxisData(maze.mask, walls, {
+  const horizontal = buildAxisData(maze, walls, {
     firstLine: y,
     lastLine: y + h,
     firstOffset: x,
@@ -76,7 +79,7 @@ export function buildWallData(maze: MazeResult): WallData {
     afterWall: WALL_NORTH,
     formatRun: (row, col, length) => `M${col} ${row}h${length}`,
   });
-  const vertical = buildAxisData(maze.mask, walls, {
+  const vertical = buildAxisData(maze, walls, {
     firstLine: x,
     lastLine: x + w,
     firstOffset: y,

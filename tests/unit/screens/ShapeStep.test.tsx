@@ -12,7 +12,7 @@ import {
 import { dragFinger, sendTouches } from '@tests/support/viewportTouches';
 
 const READY_HINT = 'Looking good! The purple part becomes your maze.';
-const FIRST_HINT = 'Draw a big outline, or write a name with the brush.';
+const FIRST_HINT = 'Draw a big outline, or start from a name or a shape.';
 const OPEN_HEART = HEART_POINTS.slice(0, 40);
 
 async function openBlankCanvas() {

@@ -28,6 +28,7 @@ const OPEN_END_WIDTH = 10;
 const OPEN_END_HALO_WIDTH = 26;
 
 const TINT_OPACITY = 0.3;
+const MAX_LINE_WIDTH_IN_CELLS = 0.75;
 
 /** The edge outlines brush strokes, whose tint alone is faint over a photo. */
 function tintPath(d: string, color: string): SvgPath {
@@ -58,6 +59,8 @@ export const DrawingLayer = memo(function DrawingLayer({
   const layout = selectCellLayout(project);
   const cellSize = selectCellSize(project);
   const paths = useMemo(() => buildShapePaths(fill, layout, cellSize), [fill, layout, cellSize]);
+  // A full-width line would hide the letters of a long name.
+  const lineWidth = Math.min(PEN_WIDTH, cellSize * MAX_LINE_WIDTH_IN_CELLS);
   const openEndData = selectShapeHint(project).kind === 'open' ? buildDotData(fill.openEnds) : '';
 
   return (
@@ -66,7 +69,7 @@ export const DrawingLayer = memo(function DrawingLayer({
       <Path {...tintPath(paths.corridorPath, canvasColors.keptTint)} stroke="none" />
       <Path {...tintPath(paths.keptPath, canvasColors.keptTint)} />
       <Path {...tintPath(paths.droppedPath, canvasColors.droppedTint)} />
-      <Path testID="pen-lines" {...strokePath(paths.linePath, canvasColors.line, PEN_WIDTH)} />
+      <Path testID="pen-lines" {...strokePath(paths.linePath, canvasColors.line, lineWidth)} />
       <Path
         {...strokePath(paths.joinPath, canvasColors.line, PEN_WIDTH * 0.75)}
         strokeDasharray={[0.1, PEN_WIDTH * 1.5]}

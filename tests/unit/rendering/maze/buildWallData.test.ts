@@ -52,6 +52,19 @@ describe('buildWallData', () => {
     );
   });
 
+  it('draws the sides of a corridor as inner walls', () => {
+    const maze = buildMazeFromRows(
+      ['###.###', '#######', '###.###'],
+      { col: 1, row: 1 },
+      { col: 5, row: 1 }
+    );
+    const corridorMask = maze.mask.map((_, index) => index === 10);
+
+    const innerEdges = parseWallData(buildWallData({ ...maze, corridorMask }).inner);
+
+    expect(innerEdges).toEqual(expect.arrayContaining(['h3,1', 'h3,2']));
+  });
+
   it('leaves the walls of the maze unchanged', () => {
     const maze = buildMazeFromRows(SQUARE, { col: 0, row: 2 }, { col: 5, row: 3 });
     const expectedWalls = maze.walls.slice();
