@@ -3,13 +3,14 @@ import { getMaskBounds } from '@domain/maze/getMaskBounds';
 import type { MazeResult } from '@domain/maze/types';
 import { getPhotoFrame } from '@rendering/maze/background';
 import { drawCellLine } from '@rendering/maze/drawCellLine';
+import { drawMarkers } from '@rendering/maze/drawMarkers';
 import { drawWalls } from '@rendering/maze/drawWalls';
 import { mazeColors } from '@rendering/maze/mazeColors';
 
 import { applyMinWallWidth } from './applyMinWallWidth';
-import { drawPrintedMarkers } from './drawPrintedMarkers';
 import { fitMaze } from './fitMaze';
 import { PAGE_PLACEMENT } from './pageStyle';
+import { drawHalos, getRingDiameter } from './printedMarkers';
 import type { PageElement, Placement, PrintDocument } from './types';
 
 // In mm.
@@ -51,10 +52,11 @@ export function drawMazeFigure(
   const { scale } = placement;
   const paths = [
     ...drawWalls(maze, applyMinWallWidth(document.settings, scale)),
+    ...drawHalos(maze, scale),
     ...(hasSolution
       ? drawCellLine(maze.solution, mazeColors.solution, MIN_SOLUTION_WIDTH / scale)
       : []),
-    ...drawPrintedMarkers(maze, scale),
+    ...drawMarkers(maze, getRingDiameter(scale)),
   ];
   return [...drawBackground(document, area, placement), { kind: 'paths', placement, paths }];
 }

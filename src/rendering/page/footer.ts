@@ -1,8 +1,8 @@
 import type { Rect } from '@domain/geometry/types';
 import { drawMarker, type MarkerKind } from '@rendering/maze/drawMarkers';
 
-import { hasMarkerRings } from './drawPrintedMarkers';
 import { CAP_HEIGHT, CAPTION_STYLE, LABEL_STYLE } from './pageStyle';
+import { getRingDiameter } from './printedMarkers';
 import type { MeasureText, PageElement, PageLabels, TextElement } from './types';
 
 // In mm.
@@ -11,8 +11,8 @@ const SYMBOL_GAP = 1.6;
 const ENTRY_GAP = 8;
 const CENTER_LINE_OFFSET = 3.2;
 
-/** The diameter of a ring in the legend, in sizes of the symbol inside it. */
-const RING_DIAMETER = 1.7;
+/** The smallest diameter of a ring in the legend, in sizes of the symbol inside it. */
+const MIN_RING_DIAMETER = 1.7;
 
 function getCenterLine(band: Rect): number {
   return band.y + band.h - CENTER_LINE_OFFSET;
@@ -29,7 +29,8 @@ export function drawLegend(
   cellSizeMm: number,
   measureText: MeasureText
 ): PageElement[] {
-  const ringDiameter = hasMarkerRings(cellSizeMm) ? RING_DIAMETER : 1;
+  const mazeRingDiameter = getRingDiameter(cellSizeMm);
+  const ringDiameter = mazeRingDiameter > 1 ? Math.max(mazeRingDiameter, MIN_RING_DIAMETER) : 1;
 
   function measureEntry(kind: MarkerKind): number {
     return SYMBOL_SIZE + SYMBOL_GAP + measureText(labels[kind]) * LABEL_STYLE.fontSize;

@@ -75,3 +75,13 @@ it('aligns the photo with the canvas', () => {
     frame: { x, y, w: 50 * scale, h: 50 * scale },
   });
 });
+
+it('dashes the goal’s ring in the legend as in a dense maze', () => {
+  const [page] = drawPages({ cellMask: buildRectangleMask(200, 200) });
+
+  const dashedElements = page.elements.filter(
+    element => element.kind === 'paths' && element.paths.some(path => path.strokeDasharray)
+  );
+
+  expect(dashedElements).toHaveLength(2);
+});

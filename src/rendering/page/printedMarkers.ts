@@ -1,5 +1,4 @@
 import type { MazeResult } from '@domain/maze/types';
-import { drawMarkers } from '@rendering/maze/drawMarkers';
 import { getCellCenter } from '@rendering/maze/getCellCenter';
 import { mazeColors } from '@rendering/maze/mazeColors';
 import { buildCircleData } from '@rendering/svg/pathData';
@@ -13,21 +12,17 @@ const HALO_DIAMETER = 8;
 const MAX_HALO_CELL_SIZE = 3;
 const HALO_OPACITY = 0.55;
 
-export function hasMarkerRings(cellSizeMm: number): boolean {
-  return cellSizeMm < RING_DIAMETER;
+/** Returns the diameter of a marker's ring, in cell units. */
+export function getRingDiameter(cellSizeMm: number): number {
+  return RING_DIAMETER / cellSizeMm;
 }
 
 /** A halo lightens the walls around a marker, and leaves them visible. */
-function drawHalos({ start, goal }: MazeResult, cellSizeMm: number): SvgPath[] {
+export function drawHalos({ start, goal }: MazeResult, cellSizeMm: number): SvgPath[] {
   if (cellSizeMm > MAX_HALO_CELL_SIZE) return [];
   return [start, goal].map(cell => ({
     d: buildCircleData(getCellCenter(cell), HALO_DIAMETER / 2 / cellSizeMm),
     fill: mazeColors.casing,
     fillOpacity: HALO_OPACITY,
   }));
-}
-
-/** Returns both markers, in cell units, for cells that print at `cellSizeMm`. */
-export function drawPrintedMarkers(maze: MazeResult, cellSizeMm: number): SvgPath[] {
-  return [...drawHalos(maze, cellSizeMm), ...drawMarkers(maze, RING_DIAMETER / cellSizeMm)];
 }
