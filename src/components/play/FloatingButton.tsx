@@ -16,7 +16,7 @@ type FloatingButtonProps = {
   disabled?: boolean;
 };
 
-/** An icon button over the maze. It stays opaque when disabled, so walls never show through it. */
+/** An icon button over the maze. Unlike `GlyphButton`, it stays opaque when disabled. */
 export function FloatingButton({
   icon,
   label,

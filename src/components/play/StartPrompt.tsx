@@ -42,7 +42,8 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     alignItems: 'center',
-    padding: spacing.lg,
+    // Leaves the view's edges to `GoalPointer`.
+    padding: spacing.xxl + spacing.md,
     pointerEvents: 'none',
   },
   banner: { width: '100%', maxWidth: sizes.maxDialogWidth, boxShadow: shadows.card },

@@ -52,14 +52,19 @@ export function usePlayCamera(store: PlayStore, viewport: Viewport): PlayCamera 
     return () => clearTimeout(timeout);
   }, []);
 
+  // The limits change with the size of the controls or the window, which shifts a zoomed view.
+  const reframeLine = useEffectEvent(() => {
+    if (viewport.isZoomed) zoomTo(getLineEnd(store.getState()), viewport.scale, restMargin);
+  });
+
+  useEffect(() => reframeLine(), [limits]);
+
   useEffect(() => {
     const followLine = (session: PlaySession): void => {
       if (isSolved(session)) fitToScreen();
       else reveal(getLineEnd(session), isDragging(session) ? DRAG_MARGIN : restMargin);
     };
 
-    // This effect also runs when the controls or the window change size.
-    followLine(store.getState());
     return subscribeToChanges(store, (session, previous) => {
       const hasLineMoved = session.trace.path !== previous.trace.path;
       if (hasLineMoved || isDragging(session) !== isDragging(previous)) followLine(session);
