@@ -9,7 +9,7 @@ const RING_DIAMETER = 6.5;
 const HALO_DIAMETER = 8;
 
 /** Below this cell size, in mm, the walls merge into a grey in which a ring alone is lost. */
-const MAX_HALO_CELL_SIZE = 3;
+const MAX_HALO_CELL_SIZE = 1.5;
 const HALO_OPACITY = 0.55;
 
 /** Returns the diameter of a marker's ring, in cell units. */
