@@ -30,7 +30,10 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'test-results']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/internal-regex': `^@(${[...LAYERS.flat(), 'dev', 'tests'].join('|')})/`,
+    },
     rules: {
       eqeqeq: 'error',
       'no-nested-ternary': 'error',

@@ -1,6 +1,7 @@
+import { Platform } from 'react-native';
+
 import { createDeviceServices } from '@services/createDeviceServices';
 import type { PlatformServices } from '@services/types';
-import { Platform } from 'react-native';
 
 import { createBrowserServices, type BrowserServices } from './browser/createBrowserServices';
 import { createFakes, type Fakes } from './createFakes';

@@ -1,5 +1,6 @@
-import type { FileStore } from '@services/files/FileStore';
 import { createStore, del, entries, set } from 'idb-keyval';
+
+import type { FileStore } from '@services/files/FileStore';
 
 import { getMimeType } from './getMimeType';
 import { readBlobAsBase64 } from './readBlobAsBase64';

@@ -1,5 +1,6 @@
-import type { KeyValueStore } from '@services/keyValueStore/KeyValueStore';
 import { createStore, del, get, keys, set } from 'idb-keyval';
+
+import type { KeyValueStore } from '@services/keyValueStore/KeyValueStore';
 
 /** Uses IndexedDB, because localStorage holds only 5 MB. */
 export function createBrowserKeyValueStore(databaseName: string): KeyValueStore {

@@ -1,6 +1,5 @@
-import type { FileStore } from '@services/files/FileStore';
-
 import { createMemoryPrinter, type MemoryPrinter } from '@dev/memory/createMemoryPrinter';
+import type { FileStore } from '@services/files/FileStore';
 
 import { openPrintDialog } from './openPrintDialog';
 

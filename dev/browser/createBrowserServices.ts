@@ -1,9 +1,8 @@
+import { createMemoryHaptics, type MemoryHaptics } from '@dev/memory/createMemoryHaptics';
+import type { MemoryPrinter } from '@dev/memory/createMemoryPrinter';
 import { readDeviceInfo } from '@services/deviceInfo/readDeviceInfo';
 import { createPhotos } from '@services/photos/createPhotos';
 import type { PlatformServices } from '@services/types';
-
-import { createMemoryHaptics, type MemoryHaptics } from '@dev/memory/createMemoryHaptics';
-import type { MemoryPrinter } from '@dev/memory/createMemoryPrinter';
 
 import { createBrowserFileStore } from './createBrowserFileStore';
 import { createBrowserFontSource } from './createBrowserFontSource';

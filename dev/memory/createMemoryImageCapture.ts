@@ -1,6 +1,7 @@
+import { encode } from 'fast-png';
+
 import type { Size } from '@domain/geometry/types';
 import type { ImageCapture } from '@services/imageCapture/ImageCapture';
-import { encode } from 'fast-png';
 
 export type MemoryImageCapture = ImageCapture & { requestedSizes: Size[] };
 

@@ -1,7 +1,6 @@
-import type { Services } from '@services/types';
-
 import { FakeAdGate } from '@dev/FakeAdGate';
 import { FakeBilling } from '@dev/FakeBilling';
+import type { Services } from '@services/types';
 
 import { createMemoryFileStore, type MemoryFileStore } from './createMemoryFileStore';
 import { createMemoryHaptics, type MemoryHaptics } from './createMemoryHaptics';

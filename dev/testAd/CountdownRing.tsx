@@ -1,9 +1,10 @@
-import { Glyph } from '@components/common/Glyph';
-import { useAppTheme } from '@styles/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Svg, { Circle } from 'react-native-svg';
+
+import { Glyph } from '@components/common/Glyph';
+import { useAppTheme } from '@styles/theme';
 
 type CountdownRingProps = { remainingSeconds: number; totalSeconds: number };
 

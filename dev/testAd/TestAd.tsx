@@ -1,12 +1,13 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
 import { ActionButton } from '@components/common/ActionButton';
 import type { AdOutcome } from '@services/adGate/AdGate';
 import { layoutStyles } from '@styles/layout';
 import { useAppTheme } from '@styles/theme';
 import { spacing } from '@styles/tokens';
-import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { CountdownRing } from './CountdownRing';
 

@@ -1,4 +1,3 @@
-import { createAppTheme } from '@styles/theme';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { Modal, Platform } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
@@ -6,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import type { FakeAdGate } from '@dev/FakeAdGate';
+import { createAppTheme } from '@styles/theme';
 
 import { TestAd } from './TestAd';
 

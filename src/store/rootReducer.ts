@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
+import { adRewardSlice } from './slices/adRewardSlice';
 import { autosaveSlice } from './slices/autosaveSlice';
 import { editorHistorySlice } from './slices/editorHistorySlice';
 import { entitlementSlice } from './slices/entitlementSlice';
@@ -9,6 +10,7 @@ import { preferencesSlice } from './slices/preferencesSlice';
 import { projectsSlice } from './slices/projectsSlice';
 
 export const rootReducer = combineSlices(
+  adRewardSlice,
   autosaveSlice,
   editorHistorySlice,
   entitlementSlice,

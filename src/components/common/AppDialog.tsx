@@ -13,6 +13,8 @@ type AppDialogProps = {
   title?: string;
   /** Called for a tap on the scrim and for Android's back button. */
   onDismiss: () => void;
+  /** Leaves only Android's back button to call `onDismiss`. */
+  shouldIgnoreScrim?: boolean;
   children: ReactNode;
   /** `DialogButton`s, shown in a row below the scrolling content. */
   actions?: ReactNode;
@@ -22,6 +24,7 @@ export function AppDialog({
   isVisible,
   title,
   onDismiss,
+  shouldIgnoreScrim = false,
   children,
   actions,
 }: AppDialogProps): ReactElement {
@@ -33,6 +36,8 @@ export function AppDialog({
       <KeyboardSafeArea>
         <Modal
           visible={isVisible}
+          dismissable={!shouldIgnoreScrim}
+          dismissableBackButton
           onDismiss={onDismiss}
           overlayAccessibilityLabel={t('common.close')}
           contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}

@@ -10,8 +10,8 @@ export type MarkerKind = 'start' | 'goal';
 
 // Shares of the symbol's size, which is one cell in a maze.
 const DISC_RADIUS = 0.36;
-const STAR_RADIUS = 0.5;
-const CASING_WIDTH = 0.16;
+const STAR_RADIUS = 0.44;
+const CASING_WIDTH = 0.12;
 const STAR_EDGE_WIDTH = 0.06;
 
 // Shares of the ring's diameter.
