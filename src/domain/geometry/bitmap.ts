@@ -9,18 +9,20 @@ import type { Point } from './types';
  */
 export type Bitmap = Int32Array;
 
-const WORDS_PER_ROW = (CANVAS_SIZE >> 5) + 1;
+/** A local copy, because each read of an imported constant is a getter call. */
+const PIXELS_PER_SIDE = CANVAS_SIZE;
+const WORDS_PER_ROW = (PIXELS_PER_SIDE >> 5) + 1;
 const ALL_BITS = -1;
 const LEFTMOST_BIT = 1 << 31;
 
 export function createBitmap(): Bitmap {
-  return new Int32Array(WORDS_PER_ROW * CANVAS_SIZE);
+  return new Int32Array(WORDS_PER_ROW * PIXELS_PER_SIDE);
 }
 
 /** Returns the column or row of `canvasCoordinate`; beyond the canvas, the nearest one. */
 export function getPixelCoordinate(canvasCoordinate: number): number {
   if (canvasCoordinate < 0) return 0;
-  return canvasCoordinate < CANVAS_SIZE ? canvasCoordinate | 0 : CANVAS_SIZE - 1;
+  return canvasCoordinate < PIXELS_PER_SIDE ? canvasCoordinate | 0 : PIXELS_PER_SIDE - 1;
 }
 
 export function isPixelSet(bitmap: Bitmap, x: number, y: number): boolean {
@@ -38,7 +40,7 @@ export function writeRun(
   isSet: boolean
 ): void {
   const firstPixel = start > 0 ? start : 0;
-  const lastPixel = (end < CANVAS_SIZE ? end : CANVAS_SIZE) - 1;
+  const lastPixel = (end < PIXELS_PER_SIDE ? end : PIXELS_PER_SIDE) - 1;
   if (firstPixel > lastPixel) return;
 
   const rowOffset = row * WORDS_PER_ROW;

@@ -1,16 +1,14 @@
 import type { Bitmap } from '@domain/geometry/bitmap';
-import { createBitmap } from '@domain/geometry/bitmap';
-import { drawHairline } from '@domain/geometry/drawHairline';
+import { convertBitmapToRegion } from '@domain/geometry/bitmap';
+import { copyWithHairlines } from '@domain/geometry/copyWithHairlines';
 import type { Region } from '@domain/geometry/region';
 import { uniteRegions } from '@domain/geometry/region';
 import type { Point } from '@domain/geometry/types';
 
-import { cutPenLines } from './cutPenLines';
 import { findEnclosedArea } from './findEnclosedArea';
 import { joinLineEnds } from './joinLineEnds';
 import type { LineEnd } from './lineEnds';
-import { isClosedLine } from './lineEnds';
-import { paintBrushArea } from './paintBrushArea';
+import { rasterizeStrokes, type StrokeRaster } from './rasterizeStrokes';
 import type { Stroke } from './types';
 
 /** What a list of strokes fills, at one pixel per canvas unit. */
@@ -29,18 +27,21 @@ export type ShapeFill = {
   openEnds: Point[];
   /** `openEnds` with the line that each belongs to. */
   unjoinedEnds: LineEnd[];
+  raster: StrokeRaster;
 };
 
 /**
  * Finds the inside of a drawing. A pen line bounds it at its centre line whatever its `width`, so
- * outlines that are a few units apart, such as letters, stay separate.
+ * outlines that are a few units apart, such as letters, stay separate. `previous`, the fill
+ * of an earlier version of the drawing, only saves time.
  */
-export function fillStrokes(strokes: Stroke[]): ShapeFill {
-  const penLines = cutPenLines(strokes);
+export function fillStrokes(strokes: Stroke[], previous?: ShapeFill): ShapeFill {
+  const raster = rasterizeStrokes(strokes, previous?.raster);
+  const { penLines, penBitmap, brushBitmap } = raster;
   const { joins, unjoinedEnds } = joinLineEnds(penLines);
-  const lineBitmap = drawLines(penLines, joins);
+  const lineBitmap = copyWithHairlines(penBitmap, joins);
   const enclosedArea = findEnclosedArea(lineBitmap);
-  const brushArea = paintBrushArea(strokes);
+  const brushArea = brushBitmap && convertBitmapToRegion(brushBitmap);
   return {
     inside: brushArea ? uniteRegions(enclosedArea, brushArea) : enclosedArea,
     brushArea,
@@ -49,12 +50,6 @@ export function fillStrokes(strokes: Stroke[]): ShapeFill {
     joins,
     openEnds: unjoinedEnds.map(({ point }) => point),
     unjoinedEnds,
+    raster,
   };
-}
-
-function drawLines(penLines: Point[][], joins: [Point, Point][]): Bitmap {
-  const bitmap = createBitmap();
-  penLines.forEach(line => drawHairline(bitmap, isClosedLine(line) ? [...line, line[0]] : line));
-  joins.forEach(join => drawHairline(bitmap, join));
-  return bitmap;
 }

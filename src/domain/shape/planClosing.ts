@@ -1,7 +1,7 @@
 import { PEN_WIDTH } from '@config/strokeWidths';
 import type { Bitmap } from '@domain/geometry/bitmap';
+import { copyWithHairlines } from '@domain/geometry/copyWithHairlines';
 import { getPolylineLength } from '@domain/geometry/distance';
-import { drawHairline } from '@domain/geometry/drawHairline';
 import type { Region } from '@domain/geometry/region';
 import { getRegionArea, isInRegion, subtractRegion, uniteRegions } from '@domain/geometry/region';
 import type { Point } from '@domain/geometry/types';
@@ -40,7 +40,7 @@ export function planClosing(fill: ShapeFill): ClosingPlan {
 function addEnclosingLines(draft: Draft, candidates: Point[][]): Draft {
   if (candidates.length === 0) return draft;
 
-  const enclosedArea = findEnclosedArea(copyWithLines(draft.lineBitmap, candidates));
+  const enclosedArea = findEnclosedArea(copyWithHairlines(draft.lineBitmap, candidates));
   const inside = uniteRegions(draft.inside, enclosedArea);
   const isNewBorder = (inner: Point, outer: Point): boolean =>
     !isInRegion(inside, outer) && isInRegion(inside, inner) && !isInRegion(draft.inside, inner);
@@ -50,7 +50,7 @@ function addEnclosingLines(draft: Draft, candidates: Point[][]): Draft {
   if (lines.length === 0) return draft;
   return {
     inside,
-    lineBitmap: copyWithLines(draft.lineBitmap, lines),
+    lineBitmap: copyWithHairlines(draft.lineBitmap, lines),
     closingLines: [...draft.closingLines, ...lines],
   };
 }
@@ -78,12 +78,6 @@ function getOtherEnd({ line, isFirst }: LineEnd): Point {
 function isOutline(line: Point[], inside: Region): boolean {
   const length = measureBorder(line, (a, b) => isInRegion(inside, a) || isInRegion(inside, b));
   return length > getPolylineLength(line) / 2;
-}
-
-function copyWithLines(lineBitmap: Bitmap, lines: Point[][]): Bitmap {
-  const copy = lineBitmap.slice();
-  lines.forEach(line => drawHairline(copy, line));
-  return copy;
 }
 
 function createPenStroke(points: Point[]): Stroke {

@@ -5,7 +5,7 @@ import { buildMaze } from '@domain/maze/buildMaze';
 import type { MazeResult, MazeSettings } from '@domain/maze/types';
 import { INITIAL_MAZE_SETTINGS } from '@domain/project/createProject';
 import type { Project } from '@domain/project/types';
-import { fillStrokes } from '@domain/shape/fillStrokes';
+import { fillStrokes, type ShapeFill } from '@domain/shape/fillStrokes';
 import { findCellSizeRange } from '@domain/shape/findCellSizeRange';
 import { findShapeHint } from '@domain/shape/findShapeHint';
 import { layOutCells } from '@domain/shape/layOutCells';
@@ -16,7 +16,13 @@ import type { Area } from '@domain/shape/types';
 // the maze of every seed and cell size for as long as the strokes stay the same.
 const createProjectSelector = createSelectorCreator(lruMemoize).withTypes<Project>();
 
-export const selectShapeFill = createProjectSelector([project => project.strokes], fillStrokes);
+// A new stroke is drawn onto the last fill, instead of drawing every earlier stroke again.
+let lastFill: ShapeFill | undefined;
+
+export const selectShapeFill = createProjectSelector([project => project.strokes], strokes => {
+  lastFill = fillStrokes(strokes, lastFill);
+  return lastFill;
+});
 
 const selectArea = createProjectSelector(
   [

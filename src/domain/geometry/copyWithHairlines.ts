@@ -3,10 +3,16 @@ import { getPixelCoordinate, writeRun } from './bitmap';
 import type { Point } from './types';
 
 /**
- * Sets every pixel that the polyline `points` passes through. A part beyond the canvas is drawn
- * along the canvas edge, so a loop that leaves the canvas stays closed.
+ * Returns `bitmap` with every pixel set that one of `lines` passes through. A part beyond the canvas
+ * is drawn along the canvas edge, so a loop that leaves the canvas stays closed.
  */
-export function drawHairline(bitmap: Bitmap, points: Point[]): void {
+export function copyWithHairlines(bitmap: Bitmap, lines: Point[][]): Bitmap {
+  const copy = bitmap.slice();
+  lines.forEach(line => drawHairline(copy, line));
+  return copy;
+}
+
+function drawHairline(bitmap: Bitmap, points: Point[]): void {
   for (let index = 1; index < points.length; index++) {
     const from = points[index - 1];
     const to = points[index];
