@@ -1,17 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { Snackbar, Text } from 'react-native-paper';
 
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@hooks/useStore';
 import { noticeDismissed, selectNotice } from '@store/slices/noticeSlice';
+import { useAppTheme } from '@styles/theme';
 import { radii, sizes, spacing } from '@styles/tokens';
+
+import { GlyphButton } from './GlyphButton';
 
 const NOTICE_DURATION_MS = 6000;
 
 export function NoticeSnackbar(): ReactElement | null {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const dispatch = useAppDispatch();
   const notice = useAppSelector(selectNotice);
   const message = notice && t(notice.key, { replace: notice.values });
@@ -25,12 +29,22 @@ export function NoticeSnackbar(): ReactElement | null {
       visible
       duration={NOTICE_DURATION_MS}
       onDismiss={dismissNotice}
-      onIconPress={dismissNotice}
-      iconAccessibilityLabel={t('common.close')}
+      contentStyle={styles.content}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
     >
-      {message}
+      {/* The Snackbar's own close button is smaller than a touch target. */}
+      <View style={styles.row}>
+        <Text variant="bodyMedium" style={[styles.message, { color: colors.inverseOnSurface }]}>
+          {message}
+        </Text>
+        <GlyphButton
+          icon="close"
+          label={t('common.close')}
+          color={colors.inverseOnSurface}
+          onPress={dismissNotice}
+        />
+      </View>
     </Snackbar>
   );
 }
@@ -39,4 +53,7 @@ const styles = StyleSheet.create({
   // Clears the main buttons at the bottom of each screen.
   wrapper: { bottom: sizes.button + spacing.xl, alignItems: 'center' },
   snackbar: { width: '92%', maxWidth: sizes.maxContentWidth, borderRadius: radii.panel },
+  content: { marginHorizontal: 0, marginVertical: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingStart: spacing.lg },
+  message: { flex: 1, paddingVertical: spacing.md },
 });

@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingStart: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.panel,
   },
 });

@@ -6,11 +6,10 @@ import { ActionButton } from '@components/common/ActionButton';
 import { useExportAccess } from '@hooks/export/useExportAccess';
 import type { ExportFlow } from '@hooks/export/useExportFlow';
 import type { ExportAction } from '@store/thunks/export/types';
-import { layoutStyles } from '@styles/layout';
 import { spacing } from '@styles/tokens';
 
 import { AccessBanner } from './AccessBanner';
-import { ProgressBanner } from './ProgressBanner';
+import { ExportProgress } from './ExportProgress';
 import { ResultBanner } from './ResultBanner';
 
 const BUTTONS = [
@@ -24,7 +23,6 @@ export function ExportFooter({ flow }: ExportFooterProps): ReactElement {
   const { t } = useTranslation();
   const access = useExportAccess();
   const { state } = flow;
-  const runningAction = state.status === 'running' ? state.action : null;
 
   function startExport(action: ExportAction): void {
     Keyboard.dismiss();
@@ -35,7 +33,7 @@ export function ExportFooter({ flow }: ExportFooterProps): ReactElement {
     <View style={styles.footer}>
       <ResultBanner flow={flow} />
       {state.status === 'running' ? (
-        <ProgressBanner phase={state.phase} onCancel={flow.cancelExport} />
+        <ExportProgress phase={state.phase} onCancel={flow.cancelExport} />
       ) : (
         <AccessBanner access={access} />
       )}
@@ -46,10 +44,9 @@ export function ExportFooter({ flow }: ExportFooterProps): ReactElement {
             mode={mode}
             icon={icon}
             label={t(`export.actions.${action}`)}
-            isLoading={runningAction === action}
-            disabled={runningAction !== null && runningAction !== action}
+            disabled={state.status === 'running'}
             onPress={() => startExport(action)}
-            style={layoutStyles.fill}
+            style={styles[action]}
           />
         ))}
       </View>
@@ -60,4 +57,7 @@ export function ExportFooter({ flow }: ExportFooterProps): ReactElement {
 const styles = StyleSheet.create({
   footer: { gap: spacing.sm },
   actions: { flexDirection: 'row', gap: spacing.sm },
+  // The buttons are equally wide until the longer label needs more than its half.
+  share: { minWidth: '49%', flexShrink: 1 },
+  print: { flexGrow: 1 },
 });

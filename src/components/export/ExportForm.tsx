@@ -1,15 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SwitchRow } from '@components/common/SwitchRow';
+import { TextField } from '@components/common/TextField';
+import { MAX_TITLE_LENGTH } from '@config/limits';
 import type { ExportOptions } from '@domain/export/options';
 import type { ChangeOptions } from '@hooks/export/useExportOptions';
 import { useIsKeyboardShown } from '@hooks/export/useIsKeyboardShown';
 import { spacing } from '@styles/tokens';
 
 import { MazeCountStepper } from './MazeCountStepper';
-import { NameLineSwitch } from './NameLineSwitch';
 import { PageChoices } from './PageChoices';
-import { TitleField } from './TitleField';
 
 type Field = 'title' | 'mazeCount';
 
@@ -31,6 +33,7 @@ export function ExportForm({
   onFieldFocus,
   disabled,
 }: ExportFormProps): ReactElement {
+  const { t } = useTranslation();
   const [lastFocusedField, setLastFocusedField] = useState<Field | null>(null);
   const typedField = useIsKeyboardShown() ? lastFocusedField : null;
 
@@ -48,11 +51,13 @@ export function ExportForm({
         </>
       )}
       {typedField !== 'mazeCount' && (
-        <TitleField
-          title={options.title}
-          onChange={title => onChange({ title })}
+        <TextField
+          label={t('export.titleField')}
+          defaultValue={options.title}
+          maxLength={MAX_TITLE_LENGTH}
+          editable={!disabled}
+          onChangeText={title => onChange({ title })}
           onFocus={() => focusField('title')}
-          disabled={disabled}
         />
       )}
       {typedField !== 'title' && (
@@ -65,7 +70,9 @@ export function ExportForm({
         />
       )}
       {typedField === null && (
-        <NameLineSwitch
+        <SwitchRow
+          mode="plain"
+          label={t('export.nameLine')}
           isOn={options.hasNameLine}
           onChange={hasNameLine => onChange({ hasNameLine })}
           disabled={disabled}

@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 
 import { GlyphButton } from '@components/common/GlyphButton';
 import { useAppTheme } from '@styles/theme';
-import { radii, shadows, sizes, spacing } from '@styles/tokens';
+import { radii, shadows, spacing } from '@styles/tokens';
 
 type LibraryCardProps = {
   title: string;
@@ -66,10 +66,8 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
   picture: { aspectRatio: 1, borderRadius: radii.panel, overflow: 'hidden' },
   texts: {
-    flexGrow: 1,
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
     paddingStart: spacing.sm,
     paddingEnd: spacing.xxl,
   },

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { BottomSheet } from '@components/common/BottomSheet';
 import { ConfirmDialog } from '@components/common/ConfirmDialog';
 import type { LibraryOverlay } from '@hooks/library/useLibraryOverlay';
 import { useAppDispatch } from '@hooks/useStore';
 import { isReadableProject } from '@store/selectors/librarySelectors';
 import { deleteProject, duplicateProject } from '@store/thunks/libraryThunks';
-import { spacing } from '@styles/tokens';
 
-import { MenuRow } from './MenuRow';
+import { ProjectMenu } from './ProjectMenu';
 import { RenameDialog } from './RenameDialog';
 import { UnreadableProjectDialog } from './UnreadableProjectDialog';
 
@@ -37,26 +34,14 @@ export function ProjectActions({ overlay }: ProjectActionsProps): ReactElement {
 
   return (
     <>
-      <BottomSheet isVisible={kind === 'menu'} title={name} onDismiss={close}>
-        <View style={styles.rows}>
-          <MenuRow
-            icon="pencil-outline"
-            label={t('library.menu.rename')}
-            onPress={() => open('rename')}
-          />
-          <MenuRow
-            icon="content-copy"
-            label={t('library.menu.duplicate')}
-            onPress={duplicateItem}
-          />
-          <MenuRow
-            icon="trash-can-outline"
-            label={t('library.menu.delete')}
-            tone="destructive"
-            onPress={() => open('delete')}
-          />
-        </View>
-      </BottomSheet>
+      <ProjectMenu
+        isVisible={kind === 'menu'}
+        projectName={name}
+        onRename={() => open('rename')}
+        onDuplicate={duplicateItem}
+        onDelete={() => open('delete')}
+        onDismiss={close}
+      />
       <UnreadableProjectDialog
         isVisible={kind === 'unreadable'}
         reason={unreadableProject?.reason ?? 'damaged'}
@@ -76,8 +61,3 @@ export function ProjectActions({ overlay }: ProjectActionsProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Aligns the icons with the sheet's title.
-  rows: { marginHorizontal: -spacing.md },
-});

@@ -1,18 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { HelperText, TextInput } from 'react-native-paper';
+import { HelperText } from 'react-native-paper';
 
 import { AppDialog } from '@components/common/AppDialog';
 import { DialogButton } from '@components/common/DialogButton';
+import { TextField } from '@components/common/TextField';
 import { MAX_PROJECT_NAME_LENGTH } from '@config/limits';
 import { findNameError } from '@domain/project/projectName';
 import type { Project } from '@domain/project/types';
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useAppDispatch } from '@hooks/useStore';
 import { renameProject } from '@store/thunks/libraryThunks';
-import { useAppTheme } from '@styles/theme';
-import { radii } from '@styles/tokens';
 
 type RenameDialogProps = {
   project: Pick<Project, 'id' | 'name'>;
@@ -23,7 +22,6 @@ type RenameDialogProps = {
 /** Renames `project` in the store. It is open for as long as it is mounted. */
 export function RenameDialog({ project, onClose }: RenameDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const dispatch = useAppDispatch();
   const [name, setName] = useState(project.name);
   const error = findNameError(name);
@@ -54,21 +52,15 @@ export function RenameDialog({ project, onClose }: RenameDialogProps): ReactElem
       }
     >
       <View>
-        {/* Uncontrolled: a Portal delivers `value` a render late, which moves the caret. */}
-        <TextInput
-          mode="outlined"
+        <TextField
           label={t('library.rename.label')}
-          aria-label={t('library.rename.label')}
           defaultValue={project.name}
           error={error !== null}
           autoFocus
           selectTextOnFocus
-          returnKeyType="done"
           submitBehavior="submit"
           onChangeText={setName}
           onSubmitEditing={saveName}
-          outlineStyle={{ borderRadius: radii.panel }}
-          style={{ backgroundColor: colors.surface }}
         />
         {errorMessage !== null && <HelperText type="error">{errorMessage}</HelperText>}
       </View>

@@ -43,7 +43,9 @@ export function PlayControls({
   return (
     <View style={[styles.controls, { height, paddingBottom: bottom + spacing.lg }]}>
       {isPadShown && (
-        <View style={[StyleSheet.absoluteFill, styles.panel, { backgroundColor: colors.surface }]}>
+        <View
+          style={[layoutStyles.column, styles.panel, { height, backgroundColor: colors.surface }]}
+        >
           <ArrowPad store={store} />
         </View>
       )}
@@ -73,6 +75,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   panel: {
+    position: 'absolute',
+    bottom: 0,
     alignItems: 'center',
     paddingTop: spacing.md,
     borderTopLeftRadius: radii.sheet,

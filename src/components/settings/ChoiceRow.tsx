@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
 
 import { AppDialog } from '@components/common/AppDialog';
 import { DialogButton } from '@components/common/DialogButton';
 import { Glyph, type GlyphName } from '@components/common/Glyph';
-import { layoutStyles } from '@styles/layout';
+import { ListRow } from '@components/common/ListRow';
 import { useAppTheme } from '@styles/theme';
-import { sizes, spacing } from '@styles/tokens';
+import { spacing } from '@styles/tokens';
 
-import { PreferenceRow } from './PreferenceRow';
+import { ChoiceOption } from './ChoiceOption';
 
 type ChoiceRowProps<Value extends string> = {
   icon: GlyphName;
@@ -32,23 +31,20 @@ export function ChoiceRow<Value extends string>({
   const { colors } = useAppTheme();
   const [isOpen, setIsOpen] = useState(false);
   const valueLabel = options.find(option => option.value === value)?.label;
-  const secondaryText = { color: colors.onSurfaceVariant };
   const closeDialog = (): void => setIsOpen(false);
 
   return (
     <>
-      <PreferenceRow
+      <ListRow
         icon={icon}
         label={label}
+        value={valueLabel}
         role="button"
         aria-label={`${label}: ${valueLabel}`}
         onPress={() => setIsOpen(true)}
       >
-        <Text variant="bodyLarge" style={[styles.value, secondaryText]}>
-          {valueLabel}
-        </Text>
         <Glyph name="chevron-right" color={colors.onSurfaceVariant} />
-      </PreferenceRow>
+      </ListRow>
       <AppDialog
         isVisible={isOpen}
         title={label}
@@ -57,32 +53,16 @@ export function ChoiceRow<Value extends string>({
       >
         <View role="radiogroup" aria-label={label} style={styles.options}>
           {options.map(option => (
-            <TouchableRipple
+            <ChoiceOption
               key={option.value}
-              role="radio"
-              aria-label={option.label}
-              aria-checked={option.value === value}
+              label={option.label}
+              detail={option.detail}
+              isSelected={option.value === value}
               onPress={() => {
                 closeDialog();
                 onChange(option.value);
               }}
-            >
-              <View style={styles.option}>
-                {option.value === value ? (
-                  <Glyph name="radiobox-marked" color={colors.primary} />
-                ) : (
-                  <Glyph name="radiobox-blank" color={colors.onSurfaceVariant} />
-                )}
-                <Text variant="bodyLarge" style={layoutStyles.fill}>
-                  {option.label}
-                </Text>
-                {option.detail !== undefined && (
-                  <Text variant="bodyMedium" style={secondaryText}>
-                    {option.detail}
-                  </Text>
-                )}
-              </View>
-            </TouchableRipple>
+            />
           ))}
         </View>
       </AppDialog>
@@ -91,13 +71,5 @@ export function ChoiceRow<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '40%', marginEnd: -spacing.sm, textAlign: 'right' },
   options: { marginHorizontal: -spacing.xl, marginBottom: -spacing.lg },
-  option: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xl,
-  },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 
+import { ListRow } from '@components/common/ListRow';
+import { SwitchRow } from '@components/common/SwitchRow';
 import { LANGUAGE_NAMES, LANGUAGES } from '@config/languages';
 import { getPaperSize, PAPER_NAMES } from '@config/paper';
 import { THEME_PREFERENCES } from '@domain/preferences/types';
@@ -12,7 +12,6 @@ import { preferencesChanged, selectPreferences } from '@store/slices/preferences
 
 import { ChoiceRow } from './ChoiceRow';
 import { PreferenceGroup } from './PreferenceGroup';
-import { PreferenceRow } from './PreferenceRow';
 
 export function PreferenceList(): ReactElement {
   const { t } = useTranslation();
@@ -58,29 +57,16 @@ export function PreferenceList(): ReactElement {
           value={preferences.theme}
           onChange={theme => dispatch(preferencesChanged({ theme }))}
         />
-        <PreferenceRow
+        <SwitchRow
           icon="vibrate"
           label={t('settings.vibration')}
-          role="switch"
-          aria-label={t('settings.vibration')}
-          aria-checked={preferences.hapticsEnabled}
-          onPress={() =>
-            dispatch(preferencesChanged({ hapticsEnabled: !preferences.hapticsEnabled }))
-          }
-        >
-          <View aria-hidden style={styles.indicator}>
-            <Switch value={preferences.hapticsEnabled} />
-          </View>
-        </PreferenceRow>
+          isOn={preferences.hapticsEnabled}
+          onChange={hapticsEnabled => dispatch(preferencesChanged({ hapticsEnabled }))}
+        />
       </PreferenceGroup>
       <PreferenceGroup title={t('settings.groups.privacy')}>
-        <PreferenceRow icon="shield-lock-outline" label={t('settings.privacy')} />
+        <ListRow icon="shield-lock-outline" label={t('settings.privacy')} />
       </PreferenceGroup>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The whole row is the control; the switch only shows its state.
-  indicator: { pointerEvents: 'none' },
-});

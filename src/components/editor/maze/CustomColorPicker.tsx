@@ -6,7 +6,7 @@ import { Text } from 'react-native-paper';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 
 import { DialogButton } from '@components/common/DialogButton';
-import { radii, spacing } from '@styles/tokens';
+import { radii, sizes, spacing } from '@styles/tokens';
 
 const THUMB_SIZE = 28;
 
@@ -39,12 +39,16 @@ export function CustomColorPicker({
       <ColorPicker
         value={openingColor}
         thumbSize={THUMB_SIZE}
-        sliderThickness={THUMB_SIZE}
+        sliderThickness={sizes.touchTarget}
         boundedThumb
         onCompleteJS={({ hex }) => onChange(colord(hex).alpha(1).toHex().toUpperCase())}
         style={styles.picker}
       >
-        <Panel1 accessibilityLabel={t('editor.style.shade')} style={styles.shades} />
+        <Panel1
+          accessibilityLabel={t('editor.style.shade')}
+          accessibilityHint={t('editor.style.shadeHint')}
+          style={styles.shades}
+        />
         <HueSlider accessibilityLabel={t('editor.style.hue')} style={styles.hues} />
       </ColorPicker>
     </View>
@@ -55,7 +59,7 @@ const styles = StyleSheet.create({
   panel: { flex: 1, paddingHorizontal: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
-  picker: { flex: 1, gap: spacing.md },
+  picker: { flex: 1, gap: spacing.sm },
   shades: { flex: 1, height: undefined, borderRadius: radii.panel },
-  hues: { borderRadius: THUMB_SIZE / 2 },
+  hues: { borderRadius: radii.panel },
 });

@@ -56,5 +56,5 @@ export function MazeNotice({ project }: MazeNoticeProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });

@@ -9,19 +9,26 @@ import { MAX_CONTROL_FONT_SCALE, radii, shadows, sizes, spacing } from '@styles/
 type PreviewChipProps = {
   icon: GlyphName;
   label: string;
-  /** Set for a chip that toggles. */
+  role?: 'button' | 'switch';
+  /** The state of a switch. */
   isChecked?: boolean;
   onPress: () => void;
 };
 
-export function PreviewChip({ icon, label, isChecked, onPress }: PreviewChipProps): ReactElement {
+export function PreviewChip({
+  icon,
+  label,
+  role = 'button',
+  isChecked,
+  onPress,
+}: PreviewChipProps): ReactElement {
   const { colors } = useAppTheme();
   const color = isChecked ? colors.onPrimaryContainer : colors.onSurface;
   const backgroundColor = isChecked ? colors.primaryContainer : colors.surface;
 
   return (
     <Pressable
-      role={isChecked === undefined ? 'button' : 'switch'}
+      role={role}
       aria-label={label}
       aria-checked={isChecked}
       onPress={onPress}

@@ -19,7 +19,7 @@ type SwatchProps = {
 };
 
 export function Swatch({ color, label, icon, isSelected, onPress }: SwatchProps): ReactElement {
-  const { colors } = useAppTheme();
+  const { colors, dark } = useAppTheme();
   const iconColor = (colord(color).isDark() ? darkPalette : lightPalette).onSurface;
 
   return (
@@ -35,7 +35,7 @@ export function Swatch({ color, label, icon, isSelected, onPress }: SwatchProps)
           style={[
             styles.centered,
             styles.disc,
-            { backgroundColor: color, borderColor: colors.outlineVariant },
+            { backgroundColor: color, borderColor: dark ? colors.outline : colors.outlineVariant },
           ]}
         >
           {icon && <Glyph name={icon} size={sizes.smallIcon} color={iconColor} />}

@@ -5,23 +5,20 @@ import { Text } from 'react-native-paper';
 
 import { SegmentedControl } from '@components/common/SegmentedControl';
 import type { AreaMode } from '@domain/shape/types';
+import { getWindowClass } from '@styles/getWindowClass';
 import { spacing } from '@styles/tokens';
 
 const AREA_MODES: AreaMode[] = ['whole', 'rect', 'lasso'];
-/** In a lower window the heading's line goes to the canvas. */
-const MIN_WINDOW_HEIGHT_FOR_HEADING = 720;
 
 type AreaControlProps = { value: AreaMode; onChange: (mode: AreaMode) => void };
 
 export function AreaControl({ value, onChange }: AreaControlProps): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const windowClass = getWindowClass(useWindowDimensions());
 
   return (
     <View style={styles.control}>
-      {height >= MIN_WINDOW_HEIGHT_FOR_HEADING && (
-        <Text variant="labelLarge">{t('editor.shape.area')}</Text>
-      )}
+      {windowClass !== 'short' && <Text variant="labelLarge">{t('editor.shape.area')}</Text>}
       <SegmentedControl
         label={t('editor.shape.area')}
         options={AREA_MODES.map(mode => ({ value: mode, label: t(`editor.shape.areas.${mode}`) }))}

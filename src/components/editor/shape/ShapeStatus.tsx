@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { HintBanner } from '@components/common/HintBanner';
+import { ProgressBanner } from '@components/common/ProgressBanner';
 import type { Project } from '@domain/project/types';
 import type { CanvasToolState } from '@hooks/editor/useCanvasTool';
 import type { OutlineTracing } from '@hooks/editor/useOutlineTracing';
-import { sizes } from '@styles/tokens';
 
 import { BrushSizePicker } from './BrushSizePicker';
 import { ShapeHintBanner } from './ShapeHintBanner';
@@ -24,7 +24,7 @@ export function ShapeStatus({ project, toolState, tracing }: ShapeStatusProps): 
   const prompt = { tone: 'info', style: styles.row } as const;
 
   if (tracing?.status === 'tracing') {
-    return <HintBanner {...prompt} icon="auto-fix" message={t('editor.trace.progress')} />;
+    return <ProgressBanner style={styles.row} message={t('editor.trace.progress')} />;
   }
   if (isBrushPickerOpen) {
     return <BrushSizePicker value={brushSize} onChange={setBrushSize} style={styles.row} />;
@@ -39,6 +39,5 @@ export function ShapeStatus({ project, toolState, tracing }: ShapeStatusProps): 
 }
 
 const styles = StyleSheet.create({
-  // Fits two lines of text, so the canvas above keeps its size when the message changes.
-  row: { minHeight: sizes.button },
+  row: { flexGrow: 1 },
 });

@@ -20,6 +20,7 @@ import { EditorLayout } from '../EditorLayout';
 import { AreaControl } from './AreaControl';
 import { ShapeCanvas } from './ShapeCanvas';
 import { ShapeStatus } from './ShapeStatus';
+import { ShapeStatusSlot } from './ShapeStatusSlot';
 import { ShapeToolbar } from './ShapeToolbar';
 
 type ShapeStepProps = { project: Project; onNext: () => void };
@@ -48,8 +49,10 @@ export function ShapeStep({ project, onNext }: ShapeStepProps): ReactElement {
         />
       )}
     >
-      <ScrollView style={styles.scroller} contentContainerStyle={styles.controls}>
+      <ShapeStatusSlot>
         <ShapeStatus project={project} toolState={toolState} tracing={tracing} />
+      </ShapeStatusSlot>
+      <ScrollView style={styles.scroller} contentContainerStyle={styles.controls}>
         <ShapeToolbar projectId={project.id} toolState={toolState} tracing={tracing} />
         <AreaControl value={project.areaMode} onChange={changeAreaMode} />
       </ScrollView>

@@ -9,11 +9,12 @@ import type { OutlineTracing } from '@hooks/editor/useOutlineTracing';
 import { useProject } from '@hooks/useProject';
 import { useAppDispatch } from '@hooks/useStore';
 import { replaceDrawing } from '@store/thunks/drawingThunks';
+import { layoutStyles } from '@styles/layout';
 import { spacing } from '@styles/tokens';
 
-import { ToolButton } from './ToolButton';
 import { NameSheet } from '../name/NameSheet';
 import { StarterShapeSheet } from '../starterShapes/StarterShapeSheet';
+import { ToolButton } from '../ToolButton';
 
 const DRAWING_TOOLS = [
   { kind: 'pen', icon: 'pencil' },
@@ -66,25 +67,30 @@ export function ShapeToolbar({ projectId, toolState, tracing }: ShapeToolbarProp
           key={kind}
           icon={icon}
           label={t(`editor.shape.tools.${kind}`)}
-          isSelected={toolState.tool.kind === kind}
+          role="radio"
+          isChecked={toolState.tool.kind === kind}
           onPress={() => toolState.chooseTool(kind)}
+          style={layoutStyles.fill}
         />
       ))}
       <ToolButton
         icon="format-text"
         label={t('editor.shape.tools.name')}
         onPress={() => openSheet('name')}
+        style={layoutStyles.fill}
       />
       <ToolButton
         icon="shape-outline"
         label={t('editor.shape.tools.shapes')}
         onPress={() => openSheet('shapes')}
+        style={layoutStyles.fill}
       />
       {tracing && (
         <ToolButton
           icon="auto-fix"
           label={t('editor.shape.tools.trace')}
           onPress={tracing.request}
+          style={layoutStyles.fill}
         />
       )}
       <NameSheet

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BottomSheet } from '@components/common/BottomSheet';
 import { HintBanner } from '@components/common/HintBanner';
 import { STARTER_SHAPE_IDS, type StarterShapeId } from '@domain/starterShapes/starterShapes';
-import { spacing } from '@styles/tokens';
+import { sizes, spacing } from '@styles/tokens';
 
 import { StarterShapeTile } from './StarterShapeTile';
 
@@ -24,6 +24,8 @@ export function StarterShapeSheet({
   onDismiss,
 }: StarterShapeSheetProps): ReactElement {
   const { t } = useTranslation();
+  // Seven columns on a tablet and four on a phone.
+  const tileWidth = useWindowDimensions().width >= sizes.maxContentWidth ? '14.28%' : '25%';
 
   return (
     <BottomSheet isVisible={isVisible} title={t('shapeTools.shapes.title')} onDismiss={onDismiss}>
@@ -36,7 +38,7 @@ export function StarterShapeSheet({
       )}
       <View style={styles.grid}>
         {STARTER_SHAPE_IDS.map(id => (
-          <StarterShapeTile key={id} id={id} onPress={() => onChoose(id)} />
+          <StarterShapeTile key={id} id={id} width={tileWidth} onPress={() => onChoose(id)} />
         ))}
       </View>
     </BottomSheet>

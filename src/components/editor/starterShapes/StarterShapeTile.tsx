@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Pressable, StyleSheet, View, type DimensionValue } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { CANVAS_SIZE } from '@config/limits';
@@ -9,9 +8,11 @@ import { getStarterShapePath, type StarterShapeId } from '@domain/starterShapes/
 import { useAppTheme } from '@styles/theme';
 import { radii, spacing } from '@styles/tokens';
 
-type StarterShapeTileProps = { id: StarterShapeId; onPress: () => void };
+import { TileLabel } from '../TileLabel';
 
-export function StarterShapeTile({ id, onPress }: StarterShapeTileProps): ReactElement {
+type StarterShapeTileProps = { id: StarterShapeId; width: DimensionValue; onPress: () => void };
+
+export function StarterShapeTile({ id, width, onPress }: StarterShapeTileProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const label = t(`shapeTools.shapes.names.${id}`);
@@ -21,28 +22,20 @@ export function StarterShapeTile({ id, onPress }: StarterShapeTileProps): ReactE
       role="button"
       aria-label={label}
       onPress={onPress}
-      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.button, { width }, pressed && styles.pressed]}
     >
       <View style={[styles.tile, { backgroundColor: colors.primaryContainer }]}>
         <Svg width="72%" height="72%" viewBox={`0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`}>
           <Path d={getStarterShapePath(id)} fill={colors.primary} />
         </Svg>
       </View>
-      {/* A single long word shrinks, since a second line would split it. */}
-      <Text
-        variant="labelSmall"
-        numberOfLines={label.includes(' ') ? 2 : 1}
-        adjustsFontSizeToFit
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      <TileLabel label={label} />
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: '25%', gap: spacing.xs },
+  button: { gap: spacing.xs },
   pressed: { opacity: 0.7 },
   tile: {
     aspectRatio: 1,
@@ -51,5 +44,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  label: { textAlign: 'center' },
 });
