@@ -12,6 +12,9 @@ function openTab(name) {
   fireEvent.press(screen.getByRole('tab', { name }));
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('navigation', () => {
   beforeEach(() => renderEditor(buildProject()));
 

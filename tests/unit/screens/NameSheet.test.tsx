@@ -36,6 +36,9 @@ function readPenLines() {
   return screen.getByTestId('pen-lines', { includeHiddenElements: true }).props.d;
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('on a blank canvas', () => {
   beforeEach(async () => {
     await openBlankCanvas();

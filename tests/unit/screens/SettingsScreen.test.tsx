@@ -27,6 +27,9 @@ async function chooseOption(rowName, optionName) {
   fireEvent.press(await screen.findByRole('radio', { name: optionName }));
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('buying', () => {
   it('shows that the price is loading', async () => {
     jest.spyOn(FakeBilling.prototype, 'getPrice').mockReturnValueOnce(new Promise(() => {}));

@@ -29,6 +29,10 @@ function getNextButton() {
   return screen.getByRole('button', { name: 'Next' });
 }
 
+// A worklet reaches React through a microtask.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask'] }));
+afterEach(() => jest.useRealTimers());
+
 describe('hints', () => {
   beforeEach(openBlankCanvas);
 
