@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal, Text } from 'react-native-paper';
 
 import { useAppTheme } from '@styles/theme';
 import { radii, sizes, spacing } from '@styles/tokens';
 
 import { KeyboardSafeArea } from './KeyboardSafeArea';
+
+const WINDOW_WIDTH_RATIO = 0.85;
 
 type AppDialogProps = {
   isVisible: boolean;
@@ -30,6 +32,8 @@ export function AppDialog({
 }: AppDialogProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  // On iOS, Paper gives `width` and the background to an outer view, and `maxWidth` to an inner one.
+  const width = Math.min(useWindowDimensions().width * WINDOW_WIDTH_RATIO, sizes.maxDialogWidth);
 
   return (
     <Portal>
@@ -40,7 +44,8 @@ export function AppDialog({
           dismissableBackButton
           onDismiss={onDismiss}
           overlayAccessibilityLabel={t('common.close')}
-          contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+          style={styles.wrapper}
+          contentContainerStyle={[styles.dialog, { width, backgroundColor: colors.surface }]}
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {title !== undefined && (
@@ -58,13 +63,9 @@ export function AppDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    width: '85%',
-    maxWidth: sizes.maxDialogWidth,
-    maxHeight: '92%',
-    alignSelf: 'center',
-    borderRadius: radii.sheet,
-  },
+  wrapper: { paddingVertical: spacing.lg },
+  // On iOS, a lower `maxHeight` would be a share of the dialog's own height and cut off its content.
+  dialog: { maxHeight: '100%', alignSelf: 'center', borderRadius: radii.sheet },
   content: { padding: spacing.xl, gap: spacing.md },
   actions: {
     flexDirection: 'row',

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardShown } from '@hooks/export/useIsKeyboardShown';
 import { layoutStyles } from '@styles/layout';
 import { useAppTheme } from '@styles/theme';
-import { radii, spacing } from '@styles/tokens';
+import { radii, sizes, spacing } from '@styles/tokens';
 
 import { GlyphButton } from './GlyphButton';
 import { KeyboardSafeArea } from './KeyboardSafeArea';
@@ -31,6 +32,10 @@ export function BottomSheet({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  // On iOS, Paper gives `width` and the background to an outer view, and `maxWidth` to an inner one.
+  const width = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
+  // The keyboard covers the home bar.
+  const paddingBottom = spacing.lg + (useIsKeyboardShown() ? 0 : insets.bottom);
 
   return (
     <Portal>
@@ -41,9 +46,8 @@ export function BottomSheet({
           overlayAccessibilityLabel={t('common.close')}
           style={[styles.wrapper, { marginTop: insets.top + spacing.lg }]}
           contentContainerStyle={[
-            layoutStyles.column,
             styles.sheet,
-            { backgroundColor: colors.surface, paddingBottom: insets.bottom + spacing.lg },
+            { width, paddingBottom, backgroundColor: colors.surface },
           ]}
         >
           <View style={styles.header}>
@@ -66,6 +70,7 @@ const styles = StyleSheet.create({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
     maxHeight: '100%',
+    alignSelf: 'center',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
