@@ -9,7 +9,9 @@ export const SvgPaths = memo(function SvgPaths({ paths }: SvgPathsProps): ReactE
   return (
     <>
       {paths.map((path, index) => (
-        <Path key={index} {...path} />
+        // On iOS, a path without a fill is also clipped to the outline of its stroke. That builds the
+        // outline on every draw and anti-aliases the edges twice, which fades thin walls.
+        <Path key={index} {...path} fill={path.fill === 'none' ? 'transparent' : path.fill} />
       ))}
     </>
   );
