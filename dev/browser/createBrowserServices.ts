@@ -1,3 +1,4 @@
+import { createMemoryAppearance } from '@dev/memory/createMemoryAppearance';
 import { createMemoryHaptics, type MemoryHaptics } from '@dev/memory/createMemoryHaptics';
 import type { MemoryPrinter } from '@dev/memory/createMemoryPrinter';
 import { readDeviceInfo } from '@services/deviceInfo/readDeviceInfo';
@@ -27,6 +28,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
   const printer = createBrowserPrinter(exportFiles);
 
   return {
+    appearance: createMemoryAppearance(),
     deviceInfo: readDeviceInfo(),
     documentFiles,
     exportFiles,

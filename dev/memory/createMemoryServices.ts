@@ -2,6 +2,7 @@ import { FakeAdGate } from '@dev/FakeAdGate';
 import { FakeBilling } from '@dev/FakeBilling';
 import type { Services } from '@services/types';
 
+import { createMemoryAppearance, type MemoryAppearance } from './createMemoryAppearance';
 import { createMemoryFileStore, type MemoryFileStore } from './createMemoryFileStore';
 import { createMemoryHaptics, type MemoryHaptics } from './createMemoryHaptics';
 import { createMemoryImageCapture, type MemoryImageCapture } from './createMemoryImageCapture';
@@ -14,6 +15,7 @@ import { nodeFontSource } from './nodeFontSource';
 
 export type MemoryServices = Services & {
   adGate: FakeAdGate;
+  appearance: MemoryAppearance;
   billing: FakeBilling;
   documentFiles: MemoryFileStore;
   exportFiles: MemoryFileStore;
@@ -33,6 +35,7 @@ export function createMemoryServices<Overrides extends Partial<Services> = objec
   const exportFiles = createMemoryFileStore('exports');
   const services: MemoryServices = {
     adGate: new FakeAdGate({ outcome: 'completed' }),
+    appearance: createMemoryAppearance(),
     billing: new FakeBilling(),
     deviceInfo: { appVersion: '1.0.0', languageCodes: ['en'], regionCode: 'GB' },
     documentFiles: createMemoryFileStore('documents'),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Paths } from 'expo-file-system';
 
+import { deviceAppearance } from './appearance/deviceAppearance';
 import { readDeviceInfo } from './deviceInfo/readDeviceInfo';
 import { createDeviceFileStore } from './files/createDeviceFileStore';
 import { deleteFile } from './files/deleteFile';
@@ -17,6 +18,7 @@ import type { PlatformServices } from './types';
 export function createDeviceServices(): PlatformServices {
   const exportFiles = createDeviceFileStore(Paths.cache, 'exports');
   return {
+    appearance: deviceAppearance,
     deviceInfo: readDeviceInfo(),
     documentFiles: createDeviceFileStore(Paths.document, 'projects'),
     exportFiles,

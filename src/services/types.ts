@@ -1,4 +1,5 @@
 import type { AdGate } from './adGate/AdGate';
+import type { Appearance } from './appearance/Appearance';
 import type { Billing } from './billing/Billing';
 import type { DeviceInfo } from './deviceInfo/DeviceInfo';
 import type { FileStore } from './files/FileStore';
@@ -14,6 +15,7 @@ import type { Sharing } from './sharing/Sharing';
 /** Every native capability that the app uses. An entry point passes these to `App`. */
 export type Services = {
   adGate: AdGate;
+  appearance: Appearance;
   billing: Billing;
   deviceInfo: DeviceInfo;
   /** Photos and thumbnails, in the app-private document directory. */
