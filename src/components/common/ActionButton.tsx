@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { ActivityIndicator, Text, TouchableRipple } from 'react-native-paper';
 
 import type { Palette } from '@styles/palettes';
@@ -7,6 +13,9 @@ import { useAppTheme } from '@styles/theme';
 import { MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from '@styles/tokens';
 
 import { Glyph, type GlyphName } from './Glyph';
+
+/** Above this system text size, a label in a half-width button needs the icon's room. */
+const MAX_ICON_FONT_SCALE = 1.2;
 
 type Mode = 'contained' | 'outlined' | 'text';
 
@@ -53,6 +62,7 @@ export function ActionButton({
 }: ActionButtonProps): ReactElement {
   const { colors } = useAppTheme();
   const { background, content } = getButtonColors(mode, disabled, colors, textColor);
+  const isIconShown = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE && !isLoading;
 
   return (
     <TouchableRipple
@@ -71,7 +81,7 @@ export function ActionButton({
     >
       <View style={styles.content}>
         {isLoading && <ActivityIndicator size={sizes.smallIcon} color={content} />}
-        {!isLoading && icon && <Glyph name={icon} size={sizes.smallIcon} color={content} />}
+        {isIconShown && icon && <Glyph name={icon} size={sizes.smallIcon} color={content} />}
         <Text
           variant="titleMedium"
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}

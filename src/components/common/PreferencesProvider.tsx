@@ -24,7 +24,10 @@ export function PreferencesProvider({ children }: PreferencesProviderProps): Rea
   const language = resolveLanguage(preferences.language, deviceInfo.languageCodes);
   const isDark = (preferences.theme === 'system' ? systemScheme : preferences.theme) === 'dark';
   const i18n = useMemo(() => createI18n(language), [language]);
-  const theme = useMemo(() => createAppTheme(isDark, isMotionReduced), [isDark, isMotionReduced]);
+  const theme = useMemo(
+    () => createAppTheme(isDark, isMotionReduced, language),
+    [isDark, isMotionReduced, language]
+  );
 
   // The root view shows during screen transitions and rotation.
   useEffect(() => void setBackgroundColorAsync(theme.colors.background), [theme]);

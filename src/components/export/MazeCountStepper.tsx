@@ -82,6 +82,7 @@ export function MazeCountStepper({
           styles.count,
           {
             fontFamily: fonts.titleMedium.fontFamily,
+            fontWeight: fonts.titleMedium.fontWeight,
             fontSize: fonts.titleMedium.fontSize,
             color: isEnabled ? colors.onSurface : colors.onSurfaceDisabled,
             backgroundColor: colors.surfaceVariant,

@@ -4,12 +4,18 @@ import { Text } from 'react-native-paper';
 
 import { Logo } from '@components/logo/Logo';
 import { MAX_CONTROL_FONT_SCALE, spacing } from '@styles/tokens';
+import { NUNITO_TYPEFACES } from '@styles/typography';
 
 export function Brand(): ReactElement {
   return (
     <View style={styles.brand}>
       <Logo size={40} />
-      <Text role="heading" variant="headlineSmall" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+      <Text
+        role="heading"
+        variant="headlineSmall"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={NUNITO_TYPEFACES.title}
+      >
         Mazelet
       </Text>
     </View>
