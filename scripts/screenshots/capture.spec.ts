@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { resolveLanguage } from '@domain/preferences/resolveLanguage';
+import { MOTION_DURATION_MS } from '@styles/tokens';
 import { test } from '@tests/e2e/support/test';
 
 import { playScene } from './playScene';
@@ -13,14 +14,16 @@ for (const scene of SCENES) {
     const language = resolveLanguage('system', [project.use.locale ?? 'en']);
 
     await playScene(scene, app, language, async stateName => {
-      for (const colorScheme of ['light', 'dark'] as const) {
-        await page.emulateMedia({ colorScheme });
-        await page.evaluate(() => new Promise(requestAnimationFrame));
-        await page.screenshot({
-          animations: 'disabled',
-          path: path.join(OUTPUT_DIRECTORY, `${project.name}-${colorScheme}`, `${stateName}.png`),
+      const capture = (theme: string): Promise<Buffer> =>
+        page.screenshot({
+          path: path.join(OUTPUT_DIRECTORY, `${project.name}-${theme}`, `${stateName}.png`),
         });
-      }
+
+      await capture('light');
+      await page.emulateMedia({ colorScheme: 'dark' });
+      await page.waitForTimeout(2 * MOTION_DURATION_MS);
+      await capture('dark');
+      await page.emulateMedia({ colorScheme: 'light' });
     });
   });
 }

@@ -4,6 +4,8 @@ import { buildProjectRecord } from '@tests/support/buildProjectRecord';
 import type { SceneDriver } from '../SceneDriver';
 import type { Scene } from '../types';
 
+const PAGE_DELAY_MS = 150;
+
 async function openSheet(driver: SceneDriver): Promise<void> {
   await driver.tapText('For Grandma');
   await driver.tap('editor.maze.export');
@@ -85,6 +87,18 @@ export const EXPORT_SCENES: Scene[] = [
       shared: async driver => {
         await driver.tap('export.actions.share');
         await driver.waitForText('export.shareAgain');
+      },
+      progress: async driver => {
+        await driver.getControl('export.classSet.label').fill('24');
+        // An export draws one page per task, so delaying each task keeps its progress on screen.
+        await driver.page.evaluate(delayMs => {
+          const { setTimeout } = window;
+          Object.assign(window, {
+            setTimeout: (handler: () => void, timeoutMs = 0) =>
+              setTimeout(handler, Math.max(timeoutMs, delayMs)),
+          });
+        }, PAGE_DELAY_MS);
+        await driver.tap('export.actions.share');
       },
     },
   },

@@ -33,6 +33,7 @@ export const MAZE_SCENES: Scene[] = [
       const circle = buildPenStroke(buildCirclePoints(400, 400, 240));
       return [
         { name: 'Night', settings: { ...dark, wallColor: '#FBBF24' } },
+        { name: 'Lost', sourceType: 'photo', photoUri: 'lost.jpg' } as const,
         { name: 'Faint', settings: { ...sample.settings, wallColor: '#FDE68A' } },
         {
           name: 'Islands',
@@ -53,6 +54,7 @@ export const MAZE_SCENES: Scene[] = [
       dropped: driver => switchProject(driver, 'Islands'),
       'min-cells': driver => switchProject(driver, 'Coarse'),
       'max-cells': driver => switchProject(driver, 'Dense'),
+      'photo-missing': driver => switchProject(driver, 'Lost'),
     },
   },
 ];

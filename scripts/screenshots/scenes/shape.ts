@@ -61,6 +61,12 @@ export const SHAPE_SCENES: Scene[] = [
           'editor.maze.tabs.background',
           'editor.style.backgrounds.photo'
         ),
+      tracing: async driver => {
+        await driver.page.evaluate(() => {
+          window.mazeletDev.photos.readPixels = () => new Promise(() => {});
+        });
+        await driver.tap('common.back', 'editor.shape.tools.trace', 'editor.trace.action');
+      },
     },
   },
 ];
