@@ -21,6 +21,9 @@ const HAIRLINE_WIDTH = 2;
 const DOT_CASING_RATIO = 0.7;
 const HALO_OPACITY = 0.24;
 
+/** Steps per path. Shorter sections make a move cheaper to draw, and add more elements. */
+const SECTION_STEP_COUNT = 400;
+
 function toCellUnits({ cells, points }: { cells: number; points: number }, scale: number): number {
   return Math.max(cells, points / scale);
 }
@@ -45,12 +48,22 @@ export function drawPlayerLine(
   const haloData = buildCircleData(end, toCellUnits(HALO_RADIUS, scale));
 
   return [
-    ...drawCellLine(path, color, HAIRLINE_WIDTH / scale),
+    ...drawLineInSections(path, color, HAIRLINE_WIDTH / scale),
     ...drawDetour(detour, scale),
     { d: haloData, fill: color, fillOpacity: HALO_OPACITY },
     strokePath(dotData, mazeColors.casing, DOT_CASING_RATIO * dotRadius),
     { d: dotData, fill: color },
   ];
+}
+
+/** A move changes only the last section, and the renderer skips the sections that are off screen. */
+function drawLineInSections(path: CellCoordinate[], color: string, hairline: number): SvgPath[] {
+  const sectionCount = Math.max(Math.ceil((path.length - 1) / SECTION_STEP_COUNT), 1);
+  const sections = Array.from({ length: sectionCount }, (_, index) => {
+    const start = index * SECTION_STEP_COUNT;
+    return drawCellLine(path.slice(start, start + SECTION_STEP_COUNT + 1), color, hairline);
+  });
+  return [...sections.map(([casing]) => casing), ...sections.map(([, line]) => line)];
 }
 
 function drawDetour(detour: CellCoordinate[], scale: number): SvgPath[] {
