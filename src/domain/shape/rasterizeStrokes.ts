@@ -50,7 +50,7 @@ function closeIfEndsMeet(line: Point[]): Point[] {
 }
 
 function copyWithBrushStrokes(bitmap: Bitmap | null, strokes: Stroke[]): Bitmap | null {
-  let copy = bitmap?.slice() ?? null;
+  let copy: Bitmap | null = bitmap?.slice() ?? null;
   for (const { points, width, erase, isBrush } of strokes) {
     if (isBrush && !erase) copy ??= createBitmap();
     if (copy && (isBrush || erase)) drawWideLine(copy, points, width, !erase);
