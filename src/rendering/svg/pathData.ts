@@ -32,3 +32,8 @@ export function buildStarData(center: Point, radius: number): string {
   });
   return `${buildPolylineData(vertices)}z`;
 }
+
+/** Splits `d`, whose moves are absolute, into parts of at most `subpathCount` subpaths. */
+export function splitPathData(d: string, subpathCount: number): string[] {
+  return d.match(new RegExp(`(?:M[^M]*){1,${subpathCount}}`, 'g')) ?? [];
+}
