@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Modal, Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsKeyboardShown } from '@hooks/export/useIsKeyboardShown';
+import { useIsKeyboardShown } from '@hooks/useIsKeyboardShown';
 import { layoutStyles } from '@styles/layout';
 import { useAppTheme } from '@styles/theme';
 import { radii, sizes, spacing } from '@styles/tokens';
@@ -56,10 +56,17 @@ export function BottomSheet({
             </Text>
             <GlyphButton icon="close" label={t('common.close')} onPress={onDismiss} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.section, footer !== undefined && styles.aboveFooter]}
+          >
             {children}
           </ScrollView>
-          {footer !== undefined && <View style={[styles.section, styles.footer]}>{footer}</View>}
+          {footer !== undefined && (
+            <View style={[styles.section, styles.footer, { borderColor: colors.outlineVariant }]}>
+              {footer}
+            </View>
+          )}
         </Modal>
       </KeyboardSafeArea>
     </Portal>
@@ -82,5 +89,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   section: { paddingHorizontal: spacing.lg, gap: spacing.md },
-  footer: { paddingTop: spacing.md },
+  aboveFooter: { paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.md, borderTopWidth: StyleSheet.hairlineWidth },
 });

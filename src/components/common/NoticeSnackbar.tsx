@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Snackbar, Text } from 'react-native-paper';
 
 import { useAnnouncement } from '@hooks/useAnnouncement';
@@ -16,6 +16,8 @@ const NOTICE_DURATION_MS = 6000;
 export function NoticeSnackbar(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  // On iOS, Paper gives `width` and the background to an outer view, and `maxWidth` to an inner one.
+  const width = Math.min(useWindowDimensions().width - 2 * spacing.lg, sizes.maxContentWidth);
   const dispatch = useAppDispatch();
   const notice = useAppSelector(selectNotice);
   const message = notice && t(notice.key, { replace: notice.values });
@@ -31,7 +33,7 @@ export function NoticeSnackbar(): ReactElement | null {
       onDismiss={dismissNotice}
       contentStyle={styles.content}
       wrapperStyle={styles.wrapper}
-      style={styles.snackbar}
+      style={[styles.snackbar, { width }]}
     >
       {/* The Snackbar's own close button is smaller than a touch target. */}
       <View style={styles.row}>
@@ -52,7 +54,7 @@ export function NoticeSnackbar(): ReactElement | null {
 const styles = StyleSheet.create({
   // Clears the main buttons at the bottom of each screen.
   wrapper: { bottom: sizes.button + spacing.xl, alignItems: 'center' },
-  snackbar: { width: '92%', maxWidth: sizes.maxContentWidth, borderRadius: radii.panel },
+  snackbar: { borderRadius: radii.panel },
   content: { marginHorizontal: 0, marginVertical: 0 },
   row: { flexDirection: 'row', alignItems: 'center', paddingStart: spacing.lg },
   message: { flex: 1, paddingVertical: spacing.md },

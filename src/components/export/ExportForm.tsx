@@ -7,7 +7,7 @@ import { TextField } from '@components/common/TextField';
 import { MAX_TITLE_LENGTH } from '@config/limits';
 import type { ExportOptions } from '@domain/export/options';
 import type { ChangeOptions } from '@hooks/export/useExportOptions';
-import { useIsKeyboardShown } from '@hooks/export/useIsKeyboardShown';
+import { useIsKeyboardShown } from '@hooks/useIsKeyboardShown';
 import { spacing } from '@styles/tokens';
 
 import { MazeCountStepper } from './MazeCountStepper';

@@ -55,7 +55,8 @@ export function SideSheet({ isVisible, onDismiss, children }: SideSheetProps): R
 
 const styles = StyleSheet.create({
   wrapper: { marginTop: 0, marginBottom: 0 },
-  container: { flex: 1 },
+  // On iOS, Paper stretches its inner view for a `height`, but not for `flex`.
+  container: { height: '100%' },
   sheet: { flex: 1, borderTopRightRadius: radii.sheet, borderBottomRightRadius: radii.sheet },
   content: { flexGrow: 1, paddingRight: spacing.md, gap: spacing.xs },
 });

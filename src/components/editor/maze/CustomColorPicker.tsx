@@ -6,6 +6,7 @@ import { Text } from 'react-native-paper';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 
 import { DialogButton } from '@components/common/DialogButton';
+import { useBackButton } from '@hooks/useBackButton';
 import { radii, sizes, spacing } from '@styles/tokens';
 
 const THUMB_SIZE = 28;
@@ -27,6 +28,7 @@ export function CustomColorPicker({
   const { t } = useTranslation();
   // Passing each new colour back in would move the hue thumb whenever the colour is a grey.
   const [openingColor] = useState(initialColor);
+  useBackButton(onClose);
 
   return (
     <View style={styles.panel}>

@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { clamp } from '@domain/geometry/clamp';
 import { useAppTheme } from '@styles/theme';
 import { sizes, spacing } from '@styles/tokens';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type LabelledSliderProps = {
   label: string;
@@ -27,6 +30,11 @@ export function LabelledSlider({
 }: LabelledSliderProps): ReactElement {
   const { colors } = useAppTheme();
 
+  const changeValue = (nextValue: number): void => {
+    const clampedValue = clamp(nextValue, min, max);
+    if (clampedValue !== value) onChange(clampedValue);
+  };
+
   return (
     <View>
       <View style={styles.labels}>
@@ -35,21 +43,35 @@ export function LabelledSlider({
           {valueText}
         </Text>
       </View>
-      <Slider
-        accessibilityLabel={label}
-        accessibilityValue={{ text: valueText }}
-        minimumValue={min}
-        maximumValue={max}
-        step={1}
-        tapToSeek
-        disabled={min === max}
-        value={value}
-        onValueChange={nextValue => nextValue !== value && onChange(nextValue)}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.outlineVariant}
-        thumbTintColor={colors.primary}
-        style={styles.slider}
-      />
+      {/* The native slider does not receive VoiceOver's swipes, so this view handles them. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuetext={valueText}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          changeValue(value + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
+        style={styles.control}
+      >
+        <View aria-hidden>
+          <Slider
+            testID="slider"
+            minimumValue={min}
+            maximumValue={max}
+            step={1}
+            tapToSeek
+            disabled={min === max}
+            value={value}
+            onValueChange={changeValue}
+            minimumTrackTintColor={colors.primary}
+            maximumTrackTintColor={colors.outlineVariant}
+            thumbTintColor={colors.primary}
+            style={styles.slider}
+          />
+        </View>
+      </View>
     </View>
   );
 }
@@ -62,5 +84,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  slider: { height: sizes.touchTarget, marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  slider: { height: sizes.touchTarget },
+  control: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
 });
