@@ -28,12 +28,14 @@ const OPEN_END_WIDTH = 10;
 const OPEN_END_HALO_WIDTH = 26;
 
 const TINT_OPACITY = 0.3;
+/** A fainter tint mixes with the photo and no longer has the colour that the hint names. */
+const TINT_OPACITY_OVER_PHOTO = 0.55;
 const MAX_LINE_WIDTH_IN_CELLS = 0.75;
 
 /** The edge outlines brush strokes, whose tint alone is faint over a photo. */
-function tintPath(d: string, color: string): SvgPath {
+function tintPath(d: string, color: string, fillOpacity: number): SvgPath {
   const edge = strokePath(d, color, TINT_EDGE_WIDTH);
-  return { ...edge, fill: color, fillOpacity: TINT_OPACITY, fillRule: 'evenodd' };
+  return { ...edge, fill: color, fillOpacity, fillRule: 'evenodd' };
 }
 
 /** A round cap turns each zero-length segment into a dot. */
@@ -47,13 +49,13 @@ const GRID_OFFSETS = Array.from(
 );
 const GRID_DATA = buildDotData(GRID_OFFSETS.flatMap(y => GRID_OFFSETS.map(x => ({ x, y }))));
 
-type DrawingLayerProps = { viewport: Viewport; project: Project; hasGrid: boolean };
+type DrawingLayerProps = { viewport: Viewport; project: Project; isOverPhoto: boolean };
 
 /** The finished strokes, the tint of what becomes the maze, and the area selection. */
 export const DrawingLayer = memo(function DrawingLayer({
   viewport,
   project,
-  hasGrid,
+  isOverPhoto,
 }: DrawingLayerProps): ReactElement {
   const fill = selectShapeFill(project);
   const layout = selectCellLayout(project);
@@ -61,14 +63,15 @@ export const DrawingLayer = memo(function DrawingLayer({
   const paths = useMemo(() => buildShapePaths(fill, layout, cellSize), [fill, layout, cellSize]);
   // A full-width line would hide the letters of a long name.
   const lineWidth = Math.min(PEN_WIDTH, cellSize * MAX_LINE_WIDTH_IN_CELLS);
+  const tintOpacity = isOverPhoto ? TINT_OPACITY_OVER_PHOTO : TINT_OPACITY;
   const openEndData = selectShapeHint(project).kind === 'open' ? buildDotData(fill.openEnds) : '';
 
   return (
     <ViewportSvg viewport={viewport}>
-      {hasGrid && <Path {...strokePath(GRID_DATA, canvasColors.gridDot, GRID_DOT_WIDTH)} />}
-      <Path {...tintPath(paths.corridorPath, canvasColors.keptTint)} stroke="none" />
-      <Path {...tintPath(paths.keptPath, canvasColors.keptTint)} />
-      <Path {...tintPath(paths.droppedPath, canvasColors.droppedTint)} />
+      {!isOverPhoto && <Path {...strokePath(GRID_DATA, canvasColors.gridDot, GRID_DOT_WIDTH)} />}
+      <Path {...tintPath(paths.corridorPath, canvasColors.keptTint, tintOpacity)} stroke="none" />
+      <Path {...tintPath(paths.keptPath, canvasColors.keptTint, tintOpacity)} />
+      <Path {...tintPath(paths.droppedPath, canvasColors.droppedTint, tintOpacity)} />
       <Path testID="pen-lines" {...strokePath(paths.linePath, canvasColors.line, lineWidth)} />
       <Path
         {...strokePath(paths.joinPath, canvasColors.line, PEN_WIDTH * 0.75)}

@@ -69,7 +69,7 @@ export function ShapeCanvas({
             opacity={PHOTO_OPACITY}
           />
         )}
-        <DrawingLayer viewport={viewport} project={project} hasGrid={photoUri === null} />
+        <DrawingLayer viewport={viewport} project={project} isOverPhoto={photoUri !== null} />
         <LiveStrokeLayer viewport={viewport} tool={tool} pathData={pathData} />
       </ViewportSurface>
       <FitButton viewport={viewport} />
