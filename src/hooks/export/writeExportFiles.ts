@@ -20,6 +20,9 @@ export type ExportSource = {
   photoName: string | null;
 };
 
+/** Each progress report renders the whole sheet, which costs more than drawing a page. */
+const PROGRESS_INTERVAL_MS = 100;
+
 function yieldToUi(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, 0));
 }
@@ -29,7 +32,7 @@ function throwIfAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new Error('The export signal is aborted.');
 }
 
-/** Draws one page per task. A page of a class set builds its maze, so the UI runs between mazes. */
+/** A page of a class set builds its maze, so the UI runs between pages at intervals. */
 async function drawPages(
   { fonts }: Services,
   document: PrintDocument,
@@ -37,11 +40,15 @@ async function drawPages(
 ): Promise<Page[]> {
   const measureText = await loadMeasureText(fonts);
   const pages: Page[] = [];
+  let nextYieldTime = 0;
   for (const plan of planPages(document)) {
-    const { pageNumber, pageCount } = plan;
-    if (document.mazeCount > 1) onPhase({ status: 'drawing', pageNumber, pageCount });
-    await yieldToUi();
-    throwIfAborted(signal);
+    if (performance.now() >= nextYieldTime) {
+      const { pageNumber, pageCount } = plan;
+      if (document.mazeCount > 1) onPhase({ status: 'drawing', pageNumber, pageCount });
+      await yieldToUi();
+      throwIfAborted(signal);
+      nextYieldTime = performance.now() + PROGRESS_INTERVAL_MS;
+    }
     pages.push(drawPage(document, plan, measureText));
   }
   onPhase({ status: 'writing' });
