@@ -1,13 +1,13 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 
 import type { Project } from '@domain/project/types';
 import { useProjectAutosave } from '@hooks/library/useProjectAutosave';
 import { usePhotoUri } from '@hooks/usePhotoUri';
 import { useAppDispatch } from '@hooks/useStore';
-import { historyCleared } from '@store/slices/editorHistorySlice';
+import { editorOpened } from '@store/slices/editorHistorySlice';
 import { noticeShown } from '@store/slices/noticeSlice';
 
-/** Reports a missing photo when the Editor opens, and saves and ends the undo history on close. */
+/** Selects the project's undo history and reports a missing photo, and saves on close. */
 export function useEditorSession(project: Project): void {
   const dispatch = useAppDispatch();
   const isPhotoMissing = usePhotoUri(project) === null && project.photoUri !== null;
@@ -17,5 +17,5 @@ export function useEditorSession(project: Project): void {
   }, [dispatch, isPhotoMissing]);
 
   useProjectAutosave(project.id);
-  useEffect(() => () => void dispatch(historyCleared()), [dispatch]);
+  useLayoutEffect(() => void dispatch(editorOpened(project.id)), [dispatch, project.id]);
 }

@@ -2,16 +2,25 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Drawing } from '@domain/project/drawing';
 
-/** The undo history of the project that is open in the Editor. It is not stored. */
+/**
+ * The undo history of the project that was last opened in the Editor. It outlasts the Editor, so
+ * that a Clear followed by Back can still be undone. It is not stored.
+ */
 type EditorHistory = {
+  projectId: string | null;
   undoStack: Partial<Drawing>[];
   redoStack: Partial<Drawing>[];
   previousSeeds: number[];
 };
 
-const initialState: EditorHistory = { undoStack: [], redoStack: [], previousSeeds: [] };
+const initialState: EditorHistory = {
+  projectId: null,
+  undoStack: [],
+  redoStack: [],
+  previousSeeds: [],
+};
 
-// The payload of each action is the value that the edit replaces.
+// The payload of each edit is the value that it replaces.
 export const editorHistorySlice = createSlice({
   name: 'editorHistory',
   initialState,
@@ -34,7 +43,8 @@ export const editorHistorySlice = createSlice({
     seedRestored: state => {
       state.previousSeeds.pop();
     },
-    historyCleared: () => initialState,
+    editorOpened: (state, { payload: projectId }: PayloadAction<string>) =>
+      state.projectId === projectId ? state : { ...initialState, projectId },
   },
   selectors: {
     selectUndoTarget: state => state.undoStack.at(-1),
@@ -49,7 +59,7 @@ export const {
   drawingRedone,
   seedReplaced,
   seedRestored,
-  historyCleared,
+  editorOpened,
 } = editorHistorySlice.actions;
 export const { selectUndoTarget, selectRedoTarget, selectPreviousSeed } =
   editorHistorySlice.selectors;

@@ -1,4 +1,5 @@
 import { MAX_POINT_COUNT } from '@config/limits';
+import { editorOpened, selectUndoTarget } from '@store/slices/editorHistorySlice';
 import { selectNotice } from '@store/slices/noticeSlice';
 import {
   appendStrokes,
@@ -40,6 +41,30 @@ describe('undo', () => {
     dispatch(undoDrawingEdit(id));
 
     expect(getProject().settings.cellSize).toBe(10);
+  });
+});
+
+describe('after Clear', () => {
+  function clearAndReopen(openedIds) {
+    const store = createProjectStore(PROJECT);
+    store.dispatch(editorOpened(id));
+    store.dispatch(replaceDrawing(id, {}));
+    openedIds.forEach(openedId => store.dispatch(editorOpened(openedId)));
+    return store;
+  }
+
+  it('undoes it when the same project is opened again', () => {
+    const { dispatch, getProject } = clearAndReopen([id]);
+
+    dispatch(undoDrawingEdit(id));
+
+    expect(getProject().strokes).toEqual(PROJECT.strokes);
+  });
+
+  it('has nothing to undo in another project', () => {
+    const { getState } = clearAndReopen(['other-project']);
+
+    expect(selectUndoTarget(getState())).toBeUndefined();
   });
 });
 
