@@ -13,7 +13,7 @@ type FakeBillingOptions = Partial<Pick<FakeBilling, 'outcome' | 'delayMs' | 'isP
   onPurchaseChange?: (isPurchased: boolean) => void;
 };
 
-export const FAKE_PRICE = '$2.99';
+const FAKE_PRICE = '$2.99';
 const FAKE_TRANSACTION_ID = 'fake-transaction';
 
 /** An app store whose state is in memory, in public fields. */

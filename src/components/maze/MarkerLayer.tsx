@@ -7,7 +7,7 @@ import type { Viewport } from '@hooks/viewport/useViewport';
 import { drawMarkers } from '@rendering/maze/drawMarkers';
 
 /** In points. */
-export const MARKER_RING_DIAMETER = 24;
+const MARKER_RING_DIAMETER = 24;
 
 type MarkerLayerProps = { viewport: Viewport; maze: MazeResult };
 

@@ -7,7 +7,7 @@ export function createDisjointSet(size: number): DisjointSet {
   return parents;
 }
 
-export function findRoot(parents: DisjointSet, element: number): number {
+function findRoot(parents: DisjointSet, element: number): number {
   let current = element;
   while (parents[current] !== current) {
     parents[current] = parents[parents[current]];

@@ -1,7 +1,7 @@
 import type { Region } from './region';
 
 /** A seed label for `growSeeds` is 0 or more. */
-export const UNREACHED = -1;
+const UNREACHED = -1;
 const BLOCKED = -2;
 
 /** A square grid with a blocked border. A cell is identified by its row-major index in it. */

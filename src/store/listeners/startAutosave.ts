@@ -2,7 +2,7 @@ import { projectEdited } from '@store/slices/projectsSlice';
 import { saveAllProjects } from '@store/thunks/autosaveThunks';
 import type { StartListening } from '@store/types';
 
-export const AUTOSAVE_DELAY_MS = 1000;
+const AUTOSAVE_DELAY_MS = 1000;
 
 /** Throttles rather than debounces, so that continuous drawing cannot postpone a save. */
 export function startAutosave(startListening: StartListening): void {

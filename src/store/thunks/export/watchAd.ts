@@ -2,7 +2,7 @@ import type { AdGate } from '@services/adGate/AdGate';
 
 import type { ExportMonitor } from './types';
 
-export const AD_LOAD_TIMEOUT_MS = 8000;
+const AD_LOAD_TIMEOUT_MS = 8000;
 
 export type AdResult = 'completed' | 'skipped' | 'failed' | 'timeout' | 'cancelled';
 

@@ -3,7 +3,7 @@ import type { CellCoordinate, MazeResult } from '@domain/maze/types';
 import { WALL_EAST, WALL_NORTH, WALL_SOUTH, WALL_WEST } from '@domain/maze/types';
 import type { CellMask } from '@domain/shape/types';
 
-export const SIDES = [
+const SIDES = [
   { wall: WALL_NORTH, deltaCol: 0, deltaRow: -1 },
   { wall: WALL_EAST, deltaCol: 1, deltaRow: 0 },
   { wall: WALL_SOUTH, deltaCol: 0, deltaRow: 1 },

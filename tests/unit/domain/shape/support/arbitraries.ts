@@ -8,7 +8,7 @@ export const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 60 };
 const coordinateArbitrary = fc.integer({ min: -1000, max: 11_000 }).map(tenths => tenths / 10);
 const pointArbitrary = fc.record({ x: coordinateArbitrary, y: coordinateArbitrary });
 
-export const pointsArbitrary = fc.array(pointArbitrary, { maxLength: 8 });
+const pointsArbitrary = fc.array(pointArbitrary, { maxLength: 8 });
 
 export const strokesArbitrary: fc.Arbitrary<Stroke[]> = fc.array(
   fc.record({

@@ -22,7 +22,7 @@ type DocumentOverrides = Partial<Omit<PrintDocument, 'settings'>> & {
 };
 
 /** One 20 x 20 puzzle titled "Heart" on A4 portrait. */
-export function buildDocument({
+function buildDocument({
   cellMask = buildRectangleMask(20, 20),
   settings: settingOverrides,
   ...overrides
