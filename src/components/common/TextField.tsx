@@ -1,17 +1,31 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { useAppTheme } from '@styles/theme';
 import { MAX_CONTROL_FONT_SCALE, radii } from '@styles/tokens';
 
-type TextFieldProps = Omit<TextInputProps, 'label' | 'mode' | 'style'> & { label: string };
+type TextFieldProps = Omit<
+  TextInputProps,
+  'label' | 'mode' | 'style' | 'value' | 'defaultValue'
+> & {
+  label: string;
+  initialText: string;
+  onChangeText: (text: string) => void;
+};
 
 /**
- * An outlined, single-line input. In a sheet or a dialog, do not pass a `value` that is held outside
- * it: a Portal delivers props one render late, which moves the caret.
+ * An outlined, single-line input. It holds its own text, because a Portal delivers props one render
+ * late, which moves the caret.
  */
-export function TextField({ label, editable = true, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  initialText,
+  onChangeText,
+  editable = true,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [text, setText] = useState(initialText);
   const { colors } = useAppTheme();
 
   return (
@@ -19,6 +33,11 @@ export function TextField({ label, editable = true, ...inputProps }: TextFieldPr
       mode="outlined"
       label={label}
       aria-label={label}
+      value={text}
+      onChangeText={nextText => {
+        setText(nextText);
+        onChangeText(nextText);
+      }}
       editable={editable}
       returnKeyType="done"
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}

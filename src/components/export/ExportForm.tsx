@@ -53,7 +53,7 @@ export function ExportForm({
       {typedField !== 'mazeCount' && (
         <TextField
           label={t('export.titleField')}
-          defaultValue={options.title}
+          initialText={options.title}
           maxLength={MAX_TITLE_LENGTH}
           editable={!disabled}
           onChangeText={title => onChange({ title })}

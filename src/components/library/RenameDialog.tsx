@@ -54,7 +54,7 @@ export function RenameDialog({ project, onClose }: RenameDialogProps): ReactElem
       <View>
         <TextField
           label={t('library.rename.label')}
-          defaultValue={project.name}
+          initialText={project.name}
           error={error !== null}
           autoFocus
           selectTextOnFocus

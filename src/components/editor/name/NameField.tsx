@@ -30,7 +30,7 @@ export function NameField({
   return (
     <TextField
       label={t('shapeTools.name.label')}
-      value={text}
+      initialText={initialText}
       error={hasError}
       autoFocus
       autoCapitalize="words"
