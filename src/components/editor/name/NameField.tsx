@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native-paper';
 
@@ -10,7 +10,7 @@ import { normalizeName, splitCharacters } from '@domain/lettering/nameText';
 const MIN_COUNTED_LENGTH = MAX_TYPED_NAME_LENGTH - 6;
 
 type NameFieldProps = {
-  initialText: string;
+  text: string;
   hasError: boolean;
   onChangeText: (text: string) => void;
   onSubmit: () => void;
@@ -18,29 +18,25 @@ type NameFieldProps = {
 
 /** Has no `maxLength`, which counts UTF-16 units and cuts off text that is still being composed. */
 export function NameField({
-  initialText,
+  text,
   hasError,
   onChangeText,
   onSubmit,
 }: NameFieldProps): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState(initialText);
   const characterCount = splitCharacters(normalizeName(text)).length;
 
   return (
     <TextField
       label={t('shapeTools.name.label')}
-      initialText={initialText}
+      initialText={text}
       error={hasError}
       autoFocus
       autoCapitalize="words"
       autoComplete="off"
       autoCorrect={false}
       submitBehavior="submit"
-      onChangeText={nextText => {
-        setText(nextText);
-        onChangeText(nextText);
-      }}
+      onChangeText={onChangeText}
       onSubmitEditing={onSubmit}
       right={
         characterCount >= MIN_COUNTED_LENGTH && (

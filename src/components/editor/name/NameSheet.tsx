@@ -60,7 +60,7 @@ export function NameSheet({
         <View style={styles.form}>
           <View style={layoutStyles.fill}>
             <NameField
-              initialText={nameTool.text}
+              text={nameTool.text}
               hasError={isTextInvalid}
               onChangeText={nameTool.setText}
               onSubmit={submitName}
