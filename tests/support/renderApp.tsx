@@ -30,6 +30,17 @@ export async function renderEditor(project: Project, services?: MemoryServices) 
   return launchedServices;
 }
 
+/** Launches the empty app and starts a drawing, on the same canvas as `renderEditor`. */
+export async function renderBlankCanvas(services?: MemoryServices) {
+  await renderApp([], services);
+  await pressButton('Draw a shape');
+  await layOutView('editor-preview', 1000, 1000);
+}
+
+export function readPenLines() {
+  return screen.getByTestId('pen-lines', { includeHiddenElements: true }).props.d;
+}
+
 export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(button));

@@ -2,7 +2,13 @@ import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/r
 
 import { createMemoryServices } from '@dev/memory/createMemoryServices';
 import { buildProject } from '@tests/support/buildProject';
-import { layOutView, pressButton, renderApp, renderEditor } from '@tests/support/renderApp';
+import {
+  layOutView,
+  pressButton,
+  readPenLines,
+  renderBlankCanvas,
+  renderEditor,
+} from '@tests/support/renderApp';
 
 const PROMPT = 'A name, an age or a greeting: the letters become your maze.';
 const WARNING = 'The name replaces your drawing. Undo brings it back.';
@@ -10,12 +16,6 @@ const WARNING = 'The name replaces your drawing. Undo brings it back.';
 async function openSheet() {
   await pressButton('Name');
   await screen.findByText(PROMPT);
-}
-
-async function openBlankCanvas(services = createMemoryServices()) {
-  await renderApp([], services);
-  await pressButton('Draw a shape');
-  await layOutView('editor-preview', 1000, 1000);
 }
 
 function getField() {
@@ -32,16 +32,12 @@ async function applyName(name: string) {
   await waitUntilSheetCloses();
 }
 
-function readPenLines() {
-  return screen.getByTestId('pen-lines', { includeHiddenElements: true }).props.d;
-}
-
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('on a blank canvas', () => {
   beforeEach(async () => {
-    await openBlankCanvas();
+    await renderBlankCanvas();
     await openSheet();
   });
 
@@ -172,7 +168,7 @@ describe('on a drawing', () => {
 
 it('offers a retry when the font cannot be read', async () => {
   const services = createMemoryServices();
-  await openBlankCanvas(services);
+  await renderBlankCanvas(services);
   jest.spyOn(services.fonts, 'readBuffer').mockRejectedValueOnce(new Error('Read failed.'));
   await pressButton('Name');
   await screen.findByText('The letters didn’t load.');

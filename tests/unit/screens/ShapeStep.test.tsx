@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createMemoryServices } from '@dev/memory/createMemoryServices';
 import { buildProject } from '@tests/support/buildProject';
-import { layOutView, pressButton, renderApp, renderEditor } from '@tests/support/renderApp';
+import { pressButton, renderBlankCanvas, renderEditor } from '@tests/support/renderApp';
 import {
   buildCirclePoints,
   buildPenStroke,
@@ -14,12 +14,6 @@ import { dragFinger, sendTouches } from '@tests/support/viewportTouches';
 const READY_HINT = 'Looking good! The purple part becomes your maze.';
 const FIRST_HINT = 'Draw a big outline, or start from a name or a shape.';
 const OPEN_HEART = HEART_POINTS.slice(0, 40);
-
-async function openBlankCanvas() {
-  await renderApp();
-  await pressButton('Draw a shape');
-  await layOutView('editor-preview', 1000, 1000);
-}
 
 function choose(name) {
   fireEvent.press(screen.getByRole('radio', { name }));
@@ -34,7 +28,7 @@ beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());
 
 describe('hints', () => {
-  beforeEach(openBlankCanvas);
+  beforeEach(() => renderBlankCanvas());
 
   it('says how to begin', () => {
     expect(screen.getByText(FIRST_HINT)).toBeVisible();
@@ -111,7 +105,7 @@ describe('hints', () => {
 });
 
 describe('tools', () => {
-  beforeEach(openBlankCanvas);
+  beforeEach(() => renderBlankCanvas());
 
   it('opens an outline with the eraser', async () => {
     await dragFinger(buildRectPoints(200, 200, 600, 600));

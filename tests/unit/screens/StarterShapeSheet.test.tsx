@@ -1,7 +1,13 @@
 import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { buildProject } from '@tests/support/buildProject';
-import { layOutView, pressButton, renderApp, renderEditor } from '@tests/support/renderApp';
+import {
+  layOutView,
+  pressButton,
+  readPenLines,
+  renderBlankCanvas,
+  renderEditor,
+} from '@tests/support/renderApp';
 
 const WARNING = 'The shape replaces your drawing. Undo brings it back.';
 
@@ -12,18 +18,12 @@ async function closeSheetWith(name: string) {
   await waitForElementToBeRemoved(() => screen.getByText('Pick a shape'));
 }
 
-function readPenLines() {
-  return screen.getByTestId('pen-lines', { includeHiddenElements: true }).props.d;
-}
-
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('on a blank canvas', () => {
   beforeEach(async () => {
-    await renderApp();
-    await pressButton('Draw a shape');
-    await layOutView('editor-preview', 1000, 1000);
+    await renderBlankCanvas();
     await pressButton('Shapes');
   });
 
