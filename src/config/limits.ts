@@ -1,5 +1,6 @@
 /** Width and height of the square drawing canvas, in canvas units. */
 export const CANVAS_SIZE = 1000;
+export const CANVAS_RECT = { x: 0, y: 0, w: CANVAS_SIZE, h: CANVAS_SIZE };
 
 /** Cell side length, in canvas units. */
 export const MIN_CELL_SIZE = 4;

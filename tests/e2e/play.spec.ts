@@ -1,6 +1,6 @@
 import type { Point } from '@domain/geometry/types';
+import { getCellCenter } from '@domain/maze/getCellCenter';
 import type { MazeSettings } from '@domain/maze/types';
-import { getCellCenter } from '@rendering/maze/getCellCenter';
 import { selectMaze } from '@store/selectors/mazeSelectors';
 import { buildProject } from '@tests/support/buildProject';
 import { buildPenStroke, buildRectPoints } from '@tests/support/shapes';

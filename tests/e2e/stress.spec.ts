@@ -1,8 +1,8 @@
 import { MAX_POINT_COUNT } from '@config/limits';
+import { getCellCenter } from '@domain/maze/getCellCenter';
 import type { Project } from '@domain/project/types';
 import { countPoints } from '@domain/shape/countPoints';
 import { drawWalls } from '@rendering/maze/drawWalls';
-import { getCellCenter } from '@rendering/maze/getCellCenter';
 import { selectMaze } from '@store/selectors/mazeSelectors';
 import { buildProject } from '@tests/support/buildProject';
 import { buildProjectRecord } from '@tests/support/buildProjectRecord';

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { Glyph } from '@components/common/Glyph';
+import { getCellCenter } from '@domain/maze/getCellCenter';
 import type { CellCoordinate } from '@domain/maze/types';
 import { applyTransform } from '@domain/viewport/camera';
 import { placeEdgePointer } from '@domain/viewport/placeEdgePointer';
 import type { Viewport } from '@hooks/viewport/useViewport';
-import { getCellCenter } from '@rendering/maze/getCellCenter';
 import { mazeColors } from '@rendering/maze/mazeColors';
 import { sizes } from '@styles/tokens';
 

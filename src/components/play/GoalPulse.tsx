@@ -8,10 +8,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { getCellCenter } from '@domain/maze/getCellCenter';
 import type { CellCoordinate } from '@domain/maze/types';
 import { applyTransform } from '@domain/viewport/camera';
 import type { Viewport } from '@hooks/viewport/useViewport';
-import { getCellCenter } from '@rendering/maze/getCellCenter';
 import { mazeColors } from '@rendering/maze/mazeColors';
 
 const PULSE_PERIOD_MS = 2000;

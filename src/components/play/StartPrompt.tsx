@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { HintBanner } from '@components/common/HintBanner';
+import { getCellCenter } from '@domain/maze/getCellCenter';
 import { applyTransform } from '@domain/viewport/camera';
 import type { PlayStore } from '@hooks/play/createPlayStore';
 import { usePlaySelector } from '@hooks/play/usePlaySelector';
 import type { Viewport } from '@hooks/viewport/useViewport';
-import { getCellCenter } from '@rendering/maze/getCellCenter';
 import { shadows, sizes, spacing } from '@styles/tokens';
 
 type StartPromptProps = { viewport: Viewport; store: PlayStore };

@@ -1,5 +1,6 @@
 import { clamp } from '@domain/geometry/clamp';
 import type { Point } from '@domain/geometry/types';
+import { getCellCenter } from '@domain/maze/getCellCenter';
 import type { CellCoordinate } from '@domain/maze/types';
 import type { PointerSample } from '@domain/viewport/pointerInput';
 
@@ -39,8 +40,7 @@ export function startDrag(path: CellCoordinate[], sample: PointerSample): Drag {
   if (isNearPathEnd(path, sample)) {
     return { kind: 'direct', pointer: sample.point, lastSample: sample, slack: { x: 0, y: 0 } };
   }
-  const { col, row } = getPathEnd(path);
-  return { kind: 'offset', pointer: { x: col + 0.5, y: row + 0.5 }, lastSample: sample };
+  return { kind: 'offset', pointer: getCellCenter(getPathEnd(path)), lastSample: sample };
 }
 
 /** Returns how far the finger moved on the screen since the last sample, in cell units. */

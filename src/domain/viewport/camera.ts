@@ -1,3 +1,4 @@
+import { clamp } from '@domain/geometry/clamp';
 import type { Point, Rect, Size } from '@domain/geometry/types';
 
 /** Maps a point `p` to `p * scale + (x, y)`. */
@@ -17,11 +18,6 @@ export type CameraLimits = {
 export const FITTED_CAMERA: Camera = { scale: 1, x: 0, y: 0 };
 
 // A worklet captures the functions that it calls when it is created, so callees come first.
-
-function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 export function applyTransform({ scale, x, y }: Transform, point: Point): Point {
   'worklet';

@@ -3,6 +3,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { CANVAS_SIZE } from '@config/limits';
+import { clamp } from '@domain/geometry/clamp';
 import type { Point } from '@domain/geometry/types';
 import { buildRectBetween } from '@domain/project/buildGestureChanges';
 import type { PointerHandlers } from '@hooks/viewport/useViewportGesture';
@@ -20,7 +21,7 @@ const EMPTY_PATH_DATA = 'M0 0';
 function snapToCanvas({ x, y }: Point): Point {
   'worklet';
   const snapCoordinate = (value: number): number =>
-    Math.round(Math.min(Math.max(value, 0), CANVAS_SIZE) * 10) / 10;
+    Math.round(clamp(value, 0, CANVAS_SIZE) * 10) / 10;
   return { x: snapCoordinate(x), y: snapCoordinate(y) };
 }
 

@@ -3,11 +3,11 @@ import { useSharedValue, withTiming, type SharedValue } from 'react-native-reani
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Point } from '@domain/geometry/types';
+import { getCellCenter } from '@domain/maze/getCellCenter';
 import type { MazeResult } from '@domain/maze/types';
 import { useAppDispatch } from '@hooks/useStore';
 import type { PointerHandlers } from '@hooks/viewport/useViewportGesture';
 import type { MarkerKind } from '@rendering/maze/drawMarkers';
-import { getCellCenter } from '@rendering/maze/getCellCenter';
 import { moveMarker } from '@store/thunks/mazeThunks';
 import { MOTION_DURATION_MS, sizes } from '@styles/tokens';
 

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import type { Point } from '@domain/geometry/types';
+import { getCellCenter } from '@domain/maze/getCellCenter';
 import { getPathEnd } from '@domain/play/path';
 import { isSolved, type PlaySession } from '@domain/play/session';
 import type { Viewport } from '@hooks/viewport/useViewport';
-import { getCellCenter } from '@rendering/maze/getCellCenter';
 
 import type { PlayStore } from './createPlayStore';
 import { subscribeToChanges } from './subscribeToChanges';

@@ -1,3 +1,4 @@
+import { clamp } from '@domain/geometry/clamp';
 import type { CellCoordinate } from '@domain/maze/types';
 import { strokePath, type SvgPath } from '@rendering/svg/SvgPath';
 
@@ -28,6 +29,6 @@ export function buildCellLineData(cells: CellCoordinate[]): string {
  */
 export function drawCellLine(cells: CellCoordinate[], color: string, hairline: number): SvgPath[] {
   const d = buildCellLineData(cells);
-  const width = Math.min(Math.max(LINE_WIDTH, hairline), 1);
+  const width = clamp(hairline, LINE_WIDTH, 1);
   return [strokePath(d, mazeColors.casing, CASING_WIDTH), strokePath(d, color, width)];
 }

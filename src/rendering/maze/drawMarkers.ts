@@ -1,9 +1,9 @@
 import type { Point } from '@domain/geometry/types';
+import { getCellCenter } from '@domain/maze/getCellCenter';
 import type { MazeResult } from '@domain/maze/types';
 import { buildCircleData, buildStarData } from '@rendering/svg/pathData';
 import { strokePath, type SvgPath } from '@rendering/svg/SvgPath';
 
-import { getCellCenter } from './getCellCenter';
 import { mazeColors } from './mazeColors';
 
 export type MarkerKind = 'start' | 'goal';

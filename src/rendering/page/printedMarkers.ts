@@ -1,5 +1,5 @@
+import { getCellCenter } from '@domain/maze/getCellCenter';
 import type { MazeResult } from '@domain/maze/types';
-import { getCellCenter } from '@rendering/maze/getCellCenter';
 import { mazeColors } from '@rendering/maze/mazeColors';
 import { buildCircleData } from '@rendering/svg/pathData';
 import type { SvgPath } from '@rendering/svg/SvgPath';

@@ -1,9 +1,9 @@
 import { colord } from 'colord';
 
+import { getCellCenter } from '@domain/maze/getCellCenter';
 import type { CellCoordinate } from '@domain/maze/types';
 import { getPathEnd } from '@domain/play/path';
 import { buildCellLineData, drawCellLine } from '@rendering/maze/drawCellLine';
-import { getCellCenter } from '@rendering/maze/getCellCenter';
 import { mazeColors } from '@rendering/maze/mazeColors';
 import { buildCircleData } from '@rendering/svg/pathData';
 import { strokePath, type SvgPath } from '@rendering/svg/SvgPath';

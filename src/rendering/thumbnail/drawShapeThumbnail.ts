@@ -1,4 +1,4 @@
-import { CANVAS_SIZE } from '@config/limits';
+import { CANVAS_RECT } from '@config/limits';
 import type { ShapePaths } from '@rendering/shape/buildShapePaths';
 import { strokePath, type SvgPath } from '@rendering/svg/SvgPath';
 
@@ -7,8 +7,6 @@ import { serializeThumbnail } from './serializeThumbnail';
 /** In canvas units. Wider than the pen, because a card is smaller than the canvas. */
 const LINE_WIDTH = 16;
 const TINT_OPACITY = 0.3;
-
-const CANVAS_BOUNDS = { x: 0, y: 0, w: CANVAS_SIZE, h: CANVAS_SIZE };
 
 type ShapeColors = { paper: string; line: string; keptTint: string };
 
@@ -21,5 +19,5 @@ export function drawShapeThumbnail(paths: ShapePaths, colors: ShapeColors): stri
     fillRule: 'evenodd',
   };
   const lines = strokePath(paths.linePath, colors.line, LINE_WIDTH);
-  return serializeThumbnail([inside, lines], CANVAS_BOUNDS, colors.paper);
+  return serializeThumbnail([inside, lines], CANVAS_RECT, colors.paper);
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPaperSize } from '@config/paper';
+import { clamp } from '@domain/geometry/clamp';
 import type { Project } from '@domain/project/types';
 import { useServices } from '@hooks/useServices';
 import { useAppSelector } from '@hooks/useStore';
@@ -47,7 +48,7 @@ export function ComplexitySlider({
       })}
       min={0}
       max={max - min}
-      value={max - Math.min(Math.max(cellSize, min), max)}
+      value={max - clamp(cellSize, min, max)}
       onChange={complexity => onChange(max - complexity)}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import { CANVAS_SIZE } from '@config/limits';
+import { CANVAS_RECT } from '@config/limits';
 import type { Area } from '@domain/shape/types';
 import { buildPolylineData, buildRectData } from '@rendering/svg/pathData';
 import { canvasColors } from '@styles/palettes';
@@ -9,7 +9,7 @@ import { canvasColors } from '@styles/palettes';
 /** In points. */
 export const AREA_BORDER_WIDTH = 2;
 
-const CANVAS_DATA = buildRectData({ x: 0, y: 0, w: CANVAS_SIZE, h: CANVAS_SIZE });
+const CANVAS_DATA = buildRectData(CANVAS_RECT);
 
 type AreaOverlayProps = { area: Area; scale: number };
 

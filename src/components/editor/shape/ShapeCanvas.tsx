@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FitButton } from '@components/viewport/FitButton';
 import { ViewportPhoto } from '@components/viewport/ViewportPhoto';
 import { ViewportSurface } from '@components/viewport/ViewportSurface';
-import { CANVAS_SIZE } from '@config/limits';
+import { CANVAS_RECT } from '@config/limits';
 import type { Point } from '@domain/geometry/types';
 import type { CanvasTool } from '@domain/project/buildGestureChanges';
 import type { Project } from '@domain/project/types';
@@ -18,7 +18,6 @@ import { PreviewCard } from '../PreviewCard';
 import { DrawingLayer } from './DrawingLayer';
 import { LiveStrokeLayer } from './LiveStrokeLayer';
 
-const CANVAS_RECT = { x: 0, y: 0, w: CANVAS_SIZE, h: CANVAS_SIZE };
 /** The zoom limit, in points per canvas unit. */
 const MAX_SCALE = 2.5;
 const PHOTO_OPACITY = 0.5;

@@ -1,4 +1,4 @@
-import { getCellCenter } from '@rendering/maze/getCellCenter';
+import { getCellCenter } from '@domain/maze/getCellCenter';
 import { selectMaze } from '@store/selectors/mazeSelectors';
 import {
   editMazeSettings,

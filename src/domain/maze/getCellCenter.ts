@@ -1,5 +1,6 @@
 import type { Point } from '@domain/geometry/types';
-import type { CellCoordinate } from '@domain/maze/types';
+
+import type { CellCoordinate } from './types';
 
 export function getCellCenter({ col, row }: CellCoordinate): Point {
   'worklet';
